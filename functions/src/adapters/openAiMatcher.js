@@ -1,0 +1,89 @@
+import { setTimeout as delay } from 'node:timers/promises';
+
+import { OpenAI } from 'openai';
+import { zodResponseFormat } from 'openai/helpers/zod';
+import pRetry from 'p-retry';
+import { z } from 'zod';
+
+import { EMBEDDING_DIMENSION } from '../../common/limits.js';
+import { buildRerankMessages, rankingSchema } from '../search/rerankPrompt.js';
+
+const RESPONSE_FORMAT = zodResponseFormat(rankingSchema, 'ranking');
+
+// Some providers ignore the `dimensions` parameter, and some omit `index` where it is 0.
+const embeddingSchema = z.object({
+  index: z.number().default(0),
+  embedding: z.array(z.number()).length(EMBEDDING_DIMENSION),
+});
+
+/** Returns a Matcher on an OpenAI-compatible API. The caller's `signal` is the only deadline. */
+export function createOpenAiMatcher(config) {
+  const { baseUrl, apiKey, embeddingModel, rerankModel, similarityFloor, batchSize } = config;
+  // The SDK's own retries would also wait out a server error, which should fall back at once.
+  const client = new OpenAI({ baseURL: baseUrl, apiKey, maxRetries: 0 });
+
+  return {
+    embeddingModel,
+    similarityFloor,
+    batchSize,
+
+    async embedTexts(texts, { signal }) {
+      const body = {
+        model: embeddingModel,
+        input: texts,
+        dimensions: EMBEDDING_DIMENSION,
+        // Under its default, base64, the SDK silently misreads a provider that returns floats.
+        encoding_format: 'float',
+      };
+      const { data } = await retryRateLimited(
+        () => client.embeddings.create(body, { signal }),
+        signal,
+      );
+      return z
+        .array(embeddingSchema)
+        .length(texts.length)
+        .parse(data)
+        .sort((first, second) => first.index - second.index)
+        .map(({ embedding }) => embedding);
+    },
+
+    async rankCandidates(request, { signal }) {
+      // No temperature or max_tokens: reasoning models reject both.
+      const body = {
+        model: rerankModel,
+        messages: buildRerankMessages(request),
+        response_format: RESPONSE_FORMAT,
+        reasoning_effort: config.reasoningEffort,
+        store: config.omitsStoreParameter ? undefined : false,
+      };
+      const { choices } = await retryRateLimited(
+        () => client.chat.completions.create(body, { signal }),
+        signal,
+      );
+      const [{ message, finish_reason: finishReason }] = choices;
+      if (message.refusal || finishReason !== 'stop') {
+        throw new Error(`completion was refused or incomplete: finish_reason is ${finishReason}`);
+      }
+      return JSON.parse(message.content);
+    },
+  };
+}
+
+/** Repeats `sendRequest` after each HTTP 429, until `signal` aborts. */
+function retryRateLimited(sendRequest, signal) {
+  // OpenAI also answers 429 for an exhausted balance, which no retry fixes.
+  const isRateLimited = (error) => error.status === 429 && error.code !== 'insufficient_quota';
+  return pRetry(sendRequest, {
+    signal,
+    minTimeout: 250,
+    maxTimeout: 4000,
+    randomize: true,
+    shouldRetry: ({ error }) => isRateLimited(error),
+    async onFailedAttempt({ error }) {
+      if (isRateLimited(error)) {
+        const retryAfterSeconds = Number(error.headers.get('retry-after')) || 0;
+        await delay(retryAfterSeconds * 1000, undefined, { signal });
+      }
+    },
+  });
+}

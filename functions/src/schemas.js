@@ -1,0 +1,23 @@
+import { z } from 'zod';
+
+import { normalizeLine, normalizeText } from '../common/text.js';
+
+// Bounds the cost of normalization, which runs before a field's own limit is checked.
+const MAX_RAW_TEXT_LENGTH = 20_000;
+
+export const rawTextSchema = z.string().max(MAX_RAW_TEXT_LENGTH);
+
+export const emptyPayloadSchema = z.object({});
+
+/** One segment of a document path. Firestore reserves ids that start with two underscores. */
+export const documentIdSchema = z
+  .string()
+  .regex(/^(?!__)[\w-]{1,128}$/, 'expected 1 to 128 letters, digits, "_" or "-"');
+
+export function createTextSchema(minLength, maxLength) {
+  return rawTextSchema.transform(normalizeText).pipe(z.string().min(minLength).max(maxLength));
+}
+
+export function createLineSchema(minLength, maxLength) {
+  return rawTextSchema.transform(normalizeLine).pipe(z.string().min(minLength).max(maxLength));
+}
