@@ -1,0 +1,18 @@
+import { initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+
+import { LOOPBACK_HOST, PROJECT_ID } from './emulatorAddresses.js';
+
+/** Returns the Admin SDK's `auth` and `firestore` for the emulators of `firebaseConfig`. */
+export function connectAdmin(firebaseConfig, projectId = PROJECT_ID) {
+  const { auth, firestore } = firebaseConfig.emulators;
+  process.env.FIREBASE_AUTH_EMULATOR_HOST = `${LOOPBACK_HOST}:${auth.port}`;
+  process.env.FIRESTORE_EMULATOR_HOST = `${LOOPBACK_HOST}:${firestore.port}`;
+  // Without this variable and serviceAccountId, the SDK queries the cloud metadata server.
+  process.env.METADATA_SERVER_DETECTION = 'none';
+  const serviceAccountId = `emulator@${projectId}.iam.gserviceaccount.com`;
+
+  const app = initializeApp({ projectId, serviceAccountId }, projectId);
+  return { auth: getAuth(app), firestore: getFirestore(app) };
+}

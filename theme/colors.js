@@ -1,0 +1,67 @@
+export const PASTELS = {
+  purple: '#E9D5FF',
+  yellow: '#FDF0B0',
+  green: '#CDEBDD',
+  peach: '#FFD9CF',
+  blue: '#D3E5FF',
+  pink: '#F9D5E9',
+};
+
+const SHARED_COLORS = {
+  onFill: '#FFFFFF',
+  onPastel: '#2B2660',
+  dangerFill: '#C92A2A',
+  // Many scanners cannot read an inverted QR code.
+  qrForeground: '#000000',
+  qrBackground: '#FFFFFF',
+};
+
+export const LIGHT_COLORS = {
+  ...SHARED_COLORS,
+  primary: '#4F46E5',
+  accent: '#4F46E5',
+  primaryTint: '#EEF2FF',
+  background: '#FAFAFA',
+  surface: '#FFFFFF',
+  text: '#111111',
+  textSecondary: '#636376',
+  border: '#E5E5EC',
+  surfaceMuted: '#EBEBF0',
+  switchTrack: '#8E8E9E',
+  ownBubble: '#D9D7FF',
+  tag: '#EFEAE5',
+  tagText: '#5C5349',
+  highlight: '#FDF0B0',
+  danger: '#C92A2A',
+  dangerTint: '#FFF0F0',
+  success: '#157A3A',
+  successTint: '#E6F6EC',
+  warning: '#7A5200',
+  warningTint: '#FFF4D6',
+  backdrop: '#00000059',
+};
+
+export const DARK_COLORS = {
+  ...SHARED_COLORS,
+  primary: '#5B52F0',
+  accent: '#A9A4FF',
+  primaryTint: '#23214A',
+  background: '#0F0F14',
+  surface: '#1A1A22',
+  text: '#F4F4F7',
+  textSecondary: '#A3A3B5',
+  border: '#2C2C38',
+  surfaceMuted: '#26262F',
+  switchTrack: '#69697A',
+  ownBubble: '#37328A',
+  tag: '#2E2A26',
+  tagText: '#D8CEC2',
+  highlight: '#5A4A12',
+  danger: '#FF8787',
+  dangerTint: '#3A1A1C',
+  success: '#6BD695',
+  successTint: '#15301F',
+  warning: '#F5D07A',
+  warningTint: '#332A10',
+  backdrop: '#000000A6',
+};
