@@ -1,6 +1,7 @@
 import path from 'node:path';
 
 import firebaseConfig from '../firebase.dev.json' with { type: 'json' };
+
 import { getFunctionsUrl } from './emulatorAddresses.js';
 import { connectAdmin } from './emulatorAdmin.js';
 import { createFilePhotoStore } from './filePhotoStore.js';

@@ -4,6 +4,7 @@ import { rm } from 'node:fs/promises';
 import { execa } from 'execa';
 
 import { runWithEmulators } from '../dev/emulators.js';
+
 import { TEST_CACHE_DIRECTORY } from './support/settings.js';
 
 await rm(TEST_CACHE_DIRECTORY, { recursive: true, force: true });

@@ -8,6 +8,7 @@ import { createRoom } from '../../functions/src/rooms/createRoom.js';
 import { archiveRoom } from '../../functions/src/rooms/creatorActions.js';
 import { joinRoom } from '../../functions/src/rooms/joinRoom.js';
 import { writeUserDocuments } from '../userDocuments.js';
+
 import messages from './messages.json' with { type: 'json' };
 import people from './people.json' with { type: 'json' };
 import { drawPortrait } from './portrait.js';
@@ -43,9 +44,9 @@ async function seedPerson({ auth, firestore }, person) {
   await writeUserDocuments(firestore, person);
 }
 
-async function seedPhoto(dependencies, { id, displayName }) {
-  const portrait = await drawPortrait(displayName);
-  await uploadPhoto(dependencies, id, { imageBase64: portrait.toString('base64') });
+async function seedPhoto(dependencies, person) {
+  const portrait = await drawPortrait(person);
+  await uploadPhoto(dependencies, person.id, { imageBase64: portrait.toString('base64') });
 }
 
 async function seedRoom(dependencies, { creatorId, memberIds, isArchived, ...fields }) {

@@ -1,5 +1,6 @@
 import { createOpenAiMatcher } from '../../functions/src/adapters/openAiMatcher.js';
 import { readMatcherConfig } from '../../functions/src/config.js';
+
 import { cacheEmbeddings } from './embeddingCache.js';
 import { createLocalMatcher } from './localMatcher.js';
 

@@ -1,5 +1,6 @@
 import { EMBEDDING_DIMENSION, MAX_CANDIDATE_COUNT } from '../../functions/common/limits.js';
 import { splitSentences } from '../../functions/src/indexing/sentences.js';
+
 import { cacheEmbeddings } from './embeddingCache.js';
 import { rankCandidate } from './extractiveRanking.js';
 import { averageVectors } from './vectors.js';

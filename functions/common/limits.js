@@ -21,6 +21,8 @@ export const MAX_CANDIDATE_COUNT = 50;
 export const MAX_RESULT_COUNT = 20;
 export const MAX_REASON_LENGTH = 200;
 
+/** The rows that the Inbox and a chat load at first. */
+export const PAGE_SIZE = 30;
 export const MAX_MESSAGE_LENGTH = 2000;
 export const MAX_REPORT_NOTE_LENGTH = 500;
 

@@ -6,6 +6,7 @@ export const PROFILE_PROMPTS = [
   'What can people ask you about?',
   'What are you working on right now?',
 ];
+export const LONG_TEXT_PROMPT = 'More about you';
 
 function getNonEmptyTexts(texts) {
   return texts.map(normalizeText).filter(Boolean);
@@ -20,6 +21,14 @@ export function meetsFindabilityThreshold({ promptAnswers, longText }) {
 
 export function buildIndexedText({ promptAnswers, longText }) {
   return getNonEmptyTexts([...promptAnswers, longText]).join('\n');
+}
+
+/** Returns `{ prompt, answer }` for each field that is filled in. */
+export function listAnswers({ promptAnswers, longText }) {
+  const answers = [...promptAnswers, longText];
+  return [...PROFILE_PROMPTS, LONG_TEXT_PROMPT]
+    .map((prompt, index) => ({ prompt, answer: normalizeText(answers[index]) }))
+    .filter(({ answer }) => answer !== '');
 }
 
 /** Returns the first line of the first non-empty answer, or of `longText` if there is none. */

@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 
 import { EMBEDDING_DIMENSION } from '../../functions/common/limits.js';
 import { extractKeywords } from '../../functions/src/indexing/keywords.js';
+
 import { FAULT_PHRASES } from './faultPhrases.js';
 
 /** Returns a vector with one dimension per word, so that similarity is word overlap. */

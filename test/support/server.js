@@ -1,56 +1,19 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 
-import { connectAdmin } from '../../dev/emulatorAdmin.js';
-import { createFilePhotoStore } from '../../dev/filePhotoStore.js';
-import firebaseConfig from '../../firebase.test.json';
-import { createFunctions } from '../../functions/src/createFunctions.js';
-import { createFakeMailer } from '../fakes/fakeMailer.js';
-import { createFakeMatcher } from '../fakes/fakeMatcher.js';
-import { createFakePushSender } from '../fakes/fakePushSender.js';
-
-import { SERVER_SETTINGS } from './settings.js';
+import { connectBackend } from './backend.js';
+import { TEST_CACHE_DIRECTORY } from './settings.js';
 
 /**
- * Runs the functions in the test's process, on an empty emulator project for each test.
- *
- * The returned object is the functions' `dependencies`, so a test can replace an adapter on it.
+ * Returns a backend (see backend.js) that is connected to an empty project before each test.
  * Triggers do not fire in these projects: a test calls the trigger's handler itself.
  */
 export function setUpServer() {
-  const server = {
-    /** Calls a callable as `user`, or signed out if `user` is null. */
-    call: (name, user, data = {}) =>
-      server.functions[name].run({ data, auth: user ? { uid: user.id } : undefined }),
-    readDocument: async (documentPath) => (await server.firestore.doc(documentPath).get()).data(),
-    readCollection: async (collectionPath) => {
-      const { docs } = await server.firestore.collection(collectionPath).get();
-      return docs.map((snapshot) => snapshot.data());
-    },
-  };
-  server.functions = createFunctions(server);
-
-  beforeEach(async () => {
-    const photoDirectory = await mkdtemp(path.join(tmpdir(), 'somewho-photos-'));
-    Object.assign(server, SERVER_SETTINGS, connectAdmin(firebaseConfig, `demo-${randomUUID()}`), {
-      photoDirectory,
-      photoStore: createFilePhotoStore({
-        directory: photoDirectory,
-        functionsUrl: 'https://functions.example',
-      }),
-      mailer: createFakeMailer(),
-      matcher: createFakeMatcher(),
-      pushSender: createFakePushSender(),
-    });
+  const server = {};
+  beforeEach(() => {
+    const projectId = `demo-${randomUUID()}`;
+    connectBackend({ projectId, photoDirectory: `${TEST_CACHE_DIRECTORY}/${projectId}` }, server);
   });
-
-  afterEach(async () => {
-    await server.firestore.terminate();
-    await rm(server.photoDirectory, { recursive: true });
-  });
-
+  afterEach(() => server.firestore.terminate());
   return server;
 }
 

@@ -1,6 +1,5 @@
 import { deleteSignInRecords } from '../auth/signInCodes.js';
 import { deleteQueryResults, updateQueryResults } from '../bulkWrites.js';
-import { querySentenceEmbeddings } from '../indexing/indexFilters.js';
 import { deleteStoredPhotos } from '../profiles/profilePhoto.js';
 import { deleteRateLimits } from '../rateLimit.js';
 import { leaveRoom } from '../rooms/leaveRoom.js';
@@ -29,7 +28,7 @@ export async function deleteAccount(dependencies, userId) {
 
 async function deleteOwnedDocuments(firestore, userId) {
   const queries = [
-    querySentenceEmbeddings(firestore, userId),
+    firestore.collection('sentence_embeddings').where('user_id', '==', userId),
     firestore.collection('searches').where('user_id', '==', userId),
     firestore.collectionGroup('results').where('user_id', '==', userId),
     firestore.collectionGroup('results').where('candidate_id', '==', userId),

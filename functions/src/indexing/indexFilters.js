@@ -1,5 +1,7 @@
-export function querySentenceEmbeddings(firestore, userId) {
-  return firestore.collection('sentence_embeddings').where('user_id', '==', userId);
+/** The profile lists its sentence embeddings, so that no transaction has to lock a query range. */
+export function getSentenceReferences(profileSnapshot) {
+  const sentenceEmbeddings = profileSnapshot.ref.firestore.collection('sentence_embeddings');
+  return (profileSnapshot.get('sentence_ids') ?? []).map((id) => sentenceEmbeddings.doc(id));
 }
 
 /**
@@ -19,22 +21,20 @@ export async function readIndexFilters(firestore, transaction, userId) {
   return { profileSnapshot, filters };
 }
 
-/** Copies the user's status and find_me to wherever a copy differs. */
+/** Copies the user's status and find_me to the index if they have changed. */
 export async function syncIndexFilters({ firestore }, userId) {
   await firestore.runTransaction(async (transaction) => {
     const { profileSnapshot, filters } = await readIndexFilters(firestore, transaction, userId);
-    if (!profileSnapshot.get('embedding_model')) {
+    const sentenceReferences = getSentenceReferences(profileSnapshot);
+    if (sentenceReferences.length === 0) {
       return;
     }
-    const sentences = await transaction.get(
-      querySentenceEmbeddings(firestore, userId).select('is_active', 'find_me'),
-    );
-
-    const isOutdated = (snapshot) =>
-      snapshot.get('is_active') !== filters.is_active ||
-      snapshot.get('find_me') !== filters.find_me;
-    for (const snapshot of [profileSnapshot, ...sentences.docs].filter(isOutdated)) {
-      transaction.update(snapshot.ref, filters);
+    // The copies are always written together, so one stands for all.
+    const copy = (await transaction.get(sentenceReferences[0])).data();
+    if (copy.is_active !== filters.is_active || copy.find_me !== filters.find_me) {
+      for (const reference of [profileSnapshot.ref, ...sentenceReferences]) {
+        transaction.update(reference, filters);
+      }
     }
   });
 }

@@ -6,7 +6,6 @@ import { logFailure } from '../logFailure.js';
 import { consumeRateLimit } from '../rateLimit.js';
 import { runWithTimeout } from '../runWithTimeout.js';
 
-import { querySentenceEmbeddings } from './indexFilters.js';
 import { clearIndex, markIndexFailed, writeIndex } from './indexWrites.js';
 import { splitSentences } from './sentences.js';
 
@@ -27,7 +26,7 @@ export async function indexPendingProfile(dependencies, userId) {
 
   try {
     await consumeRateLimit(firestore, 'indexing', userId);
-    await indexProfile(dependencies, snapshot);
+    await indexProfile(dependencies, profile);
   } catch (error) {
     logFailure('indexProfile', error);
     await markIndexFailed(firestore, profile);
@@ -35,8 +34,7 @@ export async function indexPendingProfile(dependencies, userId) {
 }
 
 /** Embeds and stores the text of a findable profile, with three retries. */
-export function indexProfile({ firestore, matcher }, profileSnapshot) {
-  const profile = parseProfile(profileSnapshot.data());
+export function indexProfile({ firestore, matcher }, profile) {
   const { embeddingModel } = matcher;
   const indexedText = buildIndexedText(profile);
   // The id is derived from the sentence, so a stored id means that it needs no new embedding.
@@ -44,13 +42,13 @@ export function indexProfile({ firestore, matcher }, profileSnapshot) {
     id: createHashId(profile.userId, embeddingModel, text),
     text,
   }));
-  const hasCurrentEmbedding =
-    profileSnapshot.get('indexed_text') === indexedText &&
-    profileSnapshot.get('embedding_model') === embeddingModel;
 
   return pRetry(async () => {
-    const storedSentences = await querySentenceEmbeddings(firestore, profile.userId).select().get();
-    const storedIds = new Set(storedSentences.docs.map((snapshot) => snapshot.id));
+    const stored = await firestore.collection('profiles').doc(profile.userId).get();
+    const storedIds = new Set(stored.get('sentence_ids'));
+    const hasCurrentEmbedding =
+      stored.get('indexed_text') === indexedText &&
+      stored.get('embedding_model') === embeddingModel;
     const vectorsByText = await embedTexts(matcher, [
       ...(hasCurrentEmbedding ? [] : [indexedText]),
       ...sentences.filter(({ id }) => !storedIds.has(id)).map(({ text }) => text),

@@ -4,7 +4,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 
 import { buildIndexedText, parseProfile } from '../../common/profile.js';
 
-import { querySentenceEmbeddings, readIndexFilters } from './indexFilters.js';
+import { getSentenceReferences, readIndexFilters } from './indexFilters.js';
 import { extractKeywords } from './keywords.js';
 
 /** `vectorsByText` holds a vector for each text that had none stored when indexing began. */
@@ -20,42 +20,45 @@ export function writeIndex(firestore, profile, { embeddingModel, sentences, vect
     return { embedding, embedding_model: embeddingModel };
   }
 
-  return runIfTextIsCurrent(firestore, profile, (transaction, stored) => {
-    const { profileSnapshot, filters, sentenceIds } = stored;
+  return runIfTextIsCurrent(firestore, profile, (transaction, { profileSnapshot, filters }) => {
+    const sentenceIds = sentences.map(({ id }) => id);
+    const storedIds = profileSnapshot.get('sentence_ids') ?? [];
     const hasCurrentEmbedding =
       profileSnapshot.get('indexed_text') === indexedText && !vectorsByText.has(indexedText);
+
     transaction.update(profileSnapshot.ref, {
       ...filters,
       ...(hasCurrentEmbedding ? {} : buildEmbeddingFields(indexedText)),
       indexed_text: indexedText,
       keywords: extractKeywords(indexedText),
+      sentence_ids: sentenceIds,
       index_state: 'indexed',
     });
-
-    const newSentences = sentences.filter(({ id }) => !sentenceIds.includes(id));
-    for (const { id, text } of newSentences) {
-      const fields = { user_id: profile.userId, ...filters, ...buildEmbeddingFields(text) };
-      transaction.set(sentenceEmbeddings.doc(id), fields);
+    for (const sentence of sentences.filter(({ id }) => !storedIds.includes(id))) {
+      const fields = {
+        user_id: profile.userId,
+        ...filters,
+        ...buildEmbeddingFields(sentence.text),
+      };
+      transaction.set(sentenceEmbeddings.doc(sentence.id), fields);
     }
-    const removedIds = sentenceIds.filter(
-      (id) => !sentences.some((sentence) => sentence.id === id),
-    );
-    removedIds.forEach((id) => transaction.delete(sentenceEmbeddings.doc(id)));
+    for (const removedId of storedIds.filter((id) => !sentenceIds.includes(id))) {
+      transaction.delete(sentenceEmbeddings.doc(removedId));
+    }
   });
 }
 
 /** Removes everything derived from earlier text. index_state stays 'pending'. */
 export function clearIndex(firestore, profile) {
-  return runIfTextIsCurrent(firestore, profile, (transaction, { profileSnapshot, sentenceIds }) => {
+  return runIfTextIsCurrent(firestore, profile, (transaction, { profileSnapshot }) => {
     transaction.update(profileSnapshot.ref, {
       embedding: FieldValue.delete(),
       embedding_model: FieldValue.delete(),
       indexed_text: FieldValue.delete(),
       keywords: FieldValue.delete(),
+      sentence_ids: FieldValue.delete(),
     });
-    for (const id of sentenceIds) {
-      transaction.delete(firestore.collection('sentence_embeddings').doc(id));
-    }
+    getSentenceReferences(profileSnapshot).forEach((reference) => transaction.delete(reference));
   });
 }
 
@@ -67,16 +70,14 @@ export function markIndexFailed(firestore, profile) {
   });
 }
 
-/** Skips `write` if the profile was deleted, or saved with other text, since `profile` was read. */
-function runIfTextIsCurrent(firestore, profile, write) {
-  const { userId } = profile;
+/** Skips `applyWrites` if the profile was deleted, or saved with other text, since it was read. */
+function runIfTextIsCurrent(firestore, profile, applyWrites) {
   return firestore.runTransaction(async (transaction) => {
-    const { profileSnapshot, filters } = await readIndexFilters(firestore, transaction, userId);
-    if (!profileSnapshot.exists || !hasSameText(parseProfile(profileSnapshot.data()), profile)) {
-      return;
+    const stored = await readIndexFilters(firestore, transaction, profile.userId);
+    const storedFields = stored.profileSnapshot.data();
+    if (storedFields && hasSameText(parseProfile(storedFields), profile)) {
+      applyWrites(transaction, stored);
     }
-    const { docs } = await transaction.get(querySentenceEmbeddings(firestore, userId).select());
-    write(transaction, { profileSnapshot, filters, sentenceIds: docs.map(({ id }) => id) });
   });
 }
 

@@ -20,11 +20,12 @@ export async function reindexProfiles(dependencies) {
   const counts = { indexedCount: 0, failedCount: 0 };
   async function reindexProfile({ ref }) {
     const snapshot = await ref.get();
-    if (!snapshot.exists || !meetsFindabilityThreshold(parseProfile(snapshot.data()))) {
+    const profile = snapshot.exists && parseProfile(snapshot.data());
+    if (!profile || !meetsFindabilityThreshold(profile)) {
       return;
     }
     try {
-      await indexProfile(dependencies, snapshot);
+      await indexProfile(dependencies, profile);
       counts.indexedCount += 1;
     } catch (error) {
       logFailure('indexProfile', error);

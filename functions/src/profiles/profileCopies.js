@@ -8,24 +8,22 @@ export function buildProfileCopy(profileSnapshot) {
   };
 }
 
-/** Runs in a transaction, so that it cannot write a copy back after account deletion removed it. */
 export async function syncProfileCopies({ firestore }, userId) {
-  await firestore.runTransaction(async (transaction) => {
-    const profileSnapshot = await transaction.get(firestore.collection('profiles').doc(userId));
-    if (!profileSnapshot.exists) {
-      return;
-    }
-    const conversations = await transaction.get(queryConversations(firestore, userId).select());
-    const blocks = await transaction.get(
-      firestore.collection('blocks').where('blocked_id', '==', userId).select(),
-    );
+  const [conversations, blocks] = await Promise.all([
+    queryConversations(firestore, userId).select().get(),
+    firestore.collection('blocks').where('blocked_id', '==', userId).select().get(),
+  ]);
+  const references = [...conversations.docs, ...blocks.docs].map(({ ref }) => ref);
+  const fieldsByCollection = { conversations: `participants.${userId}`, blocks: 'blocked_profile' };
 
-    const profileCopy = buildProfileCopy(profileSnapshot);
-    for (const { ref } of conversations.docs) {
-      transaction.update(ref, { [`participants.${userId}`]: profileCopy });
-    }
-    for (const { ref } of blocks.docs) {
-      transaction.update(ref, { blocked_profile: profileCopy });
+  // The transaction keeps a copy from being written back after account deletion removed it.
+  await firestore.runTransaction(async (transaction) => {
+    const [profile, ...holders] = await transaction.getAll(
+      firestore.collection('profiles').doc(userId),
+      ...references,
+    );
+    for (const { ref } of holders.filter((holder) => profile.exists && holder.exists)) {
+      transaction.update(ref, fieldsByCollection[ref.parent.id], buildProfileCopy(profile));
     }
   });
 }

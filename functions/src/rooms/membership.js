@@ -2,7 +2,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 
 import { MAX_JOINED_ROOM_COUNT } from '../../common/limits.js';
-import { querySentenceEmbeddings } from '../indexing/indexFilters.js';
+import { getSentenceReferences } from '../indexing/indexFilters.js';
 
 /** firestore.rules builds the same id. */
 export function getMembershipReference(firestore, roomId, userId) {
@@ -26,9 +26,8 @@ export async function readMembership(firestore, transaction, roomId, userId) {
   const [membership, profile] = await transaction.getAll(
     getMembershipReference(firestore, roomId, userId),
     firestore.collection('profiles').doc(userId),
-    { fieldMask: ['room_ids'] },
+    { fieldMask: ['room_ids', 'sentence_ids'] },
   );
-  const sentences = await transaction.get(querySentenceEmbeddings(firestore, userId).select());
   return {
     roomId,
     userId,
@@ -36,12 +35,12 @@ export async function readMembership(firestore, transaction, roomId, userId) {
     reference: membership.ref,
     joinedRoomIds: profile.get('room_ids') ?? [],
     // Account deletion removes the profile before the memberships.
-    indexedDocuments: [profile, ...sentences.docs].filter((snapshot) => snapshot.exists),
+    indexReferences: profile.exists ? [profile.ref, ...getSentenceReferences(profile)] : [],
   };
 }
 
 export function addMembership(transaction, membership) {
-  const { roomId, userId, reference, joinedRoomIds, indexedDocuments } = membership;
+  const { roomId, userId, reference, joinedRoomIds, indexReferences } = membership;
   if (joinedRoomIds.length >= MAX_JOINED_ROOM_COUNT) {
     throw new HttpsError('failed-precondition', `user is in ${MAX_JOINED_ROOM_COUNT} rooms`, {
       reason: 'too_many_rooms',
@@ -52,14 +51,14 @@ export function addMembership(transaction, membership) {
     user_id: userId,
     joined_at: FieldValue.serverTimestamp(),
   });
-  for (const { ref } of indexedDocuments) {
-    transaction.update(ref, { room_ids: FieldValue.arrayUnion(roomId) });
+  for (const indexReference of indexReferences) {
+    transaction.update(indexReference, { room_ids: FieldValue.arrayUnion(roomId) });
   }
 }
 
-export function removeMembership(transaction, { roomId, reference, indexedDocuments }) {
+export function removeMembership(transaction, { roomId, reference, indexReferences }) {
   transaction.delete(reference);
-  for (const { ref } of indexedDocuments) {
-    transaction.update(ref, { room_ids: FieldValue.arrayRemove(roomId) });
+  for (const indexReference of indexReferences) {
+    transaction.update(indexReference, { room_ids: FieldValue.arrayRemove(roomId) });
   }
 }

@@ -1,5 +1,5 @@
 import { MAX_REASON_LENGTH, MAX_RESULT_COUNT } from '../../common/limits.js';
-import { PROFILE_PROMPTS } from '../../common/profile.js';
+import { listAnswers } from '../../common/profile.js';
 import { FALLBACK_REASON } from '../../common/search.js';
 import { normalizeLine, truncateText } from '../../common/text.js';
 import { logFailure } from '../logFailure.js';
@@ -7,8 +7,6 @@ import { runWithTimeout } from '../runWithTimeout.js';
 
 import { MAX_SCORE, MIN_FITTING_SCORE, rankingSchema } from './rerankPrompt.js';
 import { verifyEvidence } from './verifyEvidence.js';
-
-const PROMPTS = [...PROFILE_PROMPTS, 'More about you'];
 
 /**
  * Has the model score `candidates`, which are in similarity order, until the time `deadline`.
@@ -40,12 +38,7 @@ export async function rerankCandidates(matcher, { query, candidates, deadline })
 
 /** Returns what the model sees of each candidate: a batch-local number and the profile text. */
 export function describeCandidates(batch) {
-  return batch.map(({ profile }, index) => ({
-    id: index + 1,
-    answers: [...profile.promptAnswers, profile.longText]
-      .map((answer, promptIndex) => ({ prompt: PROMPTS[promptIndex], answer }))
-      .filter(({ answer }) => answer !== ''),
-  }));
+  return batch.map(({ profile }, index) => ({ id: index + 1, answers: listAnswers(profile) }));
 }
 
 // Round-robin: the closest candidates are the likeliest to fit, and a fit costs the most output

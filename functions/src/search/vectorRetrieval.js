@@ -10,54 +10,66 @@ const SENTENCE_NEIGHBOR_COUNT = 250;
 const SENTENCE_NEIGHBORS_PER_EXCLUDED_USER = 10;
 const DEFAULT_SENTENCE_TIMEOUT_MS = 5000;
 
-/** Returns the users with a vector above the similarity floor, the most similar first. */
-export async function findSimilarUserIds(dependencies, { wholeVector, sentenceVectors }, pool) {
-  const [profileSimilarities, sentenceSimilarities] = await Promise.all([
-    findProfileSimilarities(dependencies, wholeVector, pool),
-    findSentenceSimilarities(dependencies, sentenceVectors, pool),
-  ]);
-  const userIds = [...profileSimilarities, ...sentenceSimilarities]
-    .sort(([, first], [, second]) => second - first)
-    .map(([userId]) => userId);
-  return [...new Set(userIds)];
+/**
+ * Returns the users with a vector above the similarity floor, the most similar first. A user's
+ * similarity is that of their best vector, averaged over the query's sentences.
+ */
+export async function findSimilarUserIds(dependencies, queryVectors, pool) {
+  const similarityMaps = await Promise.all(
+    queryVectors.map(async (queryVector) => {
+      const neighborLists = await Promise.all([
+        findNearestProfiles(dependencies, queryVector, pool),
+        findNearestSentences(dependencies, queryVector, pool),
+      ]);
+      return keepBestSimilarities(neighborLists.flat());
+    }),
+  );
+  const means = averageSimilarities(similarityMaps, dependencies.matcher.similarityFloor);
+  return [...means.keys()].sort((first, second) => means.get(second) - means.get(first));
 }
 
-/** Returns a Map from user id to the similarity of the profile vector, the most similar first. */
-export function findProfileSimilarities({ firestore, matcher }, queryVector, pool) {
-  return findNearestUsers(querySearchableProfiles(firestore), matcher, {
+/** Returns `{ userId, similarity }` for the nearest profile vectors, the nearest first. */
+export function findNearestProfiles({ firestore, matcher }, queryVector, pool) {
+  return findNeighbors(querySearchableProfiles(firestore), matcher, {
     queryVector,
     roomId: pool.roomId,
     neighborCount: MAX_CANDIDATE_COUNT + pool.excludedUserIds.size,
   });
 }
 
-/**
- * Returns a Map from user id to the mean, over the query's sentences, of the user's best sentence.
- * This is the largest scan, so the search goes on without it if it fails or is slow.
- */
-async function findSentenceSimilarities(dependencies, queryVectors, { roomId, excludedUserIds }) {
+/** This is the largest scan, so the search continues without it if it fails or times out. */
+async function findNearestSentences(dependencies, queryVector, { roomId, excludedUserIds }) {
   const { firestore, matcher, sentenceTimeoutMs = DEFAULT_SENTENCE_TIMEOUT_MS } = dependencies;
-  const sentences = querySearchableSentences(firestore);
   const neighborCount =
     SENTENCE_NEIGHBOR_COUNT + SENTENCE_NEIGHBORS_PER_EXCLUDED_USER * excludedUserIds.size;
-  const scans = queryVectors.map((queryVector) =>
-    findNearestUsers(sentences, matcher, { queryVector, roomId, neighborCount }),
-  );
+  const scan = findNeighbors(querySearchableSentences(firestore), matcher, {
+    queryVector,
+    roomId,
+    neighborCount,
+  });
   try {
-    const similarityMaps = await pTimeout(Promise.all(scans), { milliseconds: sentenceTimeoutMs });
-    return averageSimilarities(similarityMaps, matcher.similarityFloor);
+    return await pTimeout(scan, { milliseconds: sentenceTimeoutMs });
   } catch (error) {
     logFailure('sentence index query', error);
-    return new Map();
+    return [];
   }
 }
 
-/** A user that one scan did not return lies between the floor and that scan's last neighbor. */
+function keepBestSimilarities(neighbors) {
+  const similarities = new Map();
+  for (const { userId, similarity } of neighbors) {
+    similarities.set(userId, Math.max(similarity, similarities.get(userId) ?? 0));
+  }
+  return similarities;
+}
+
+/** A user that a scan did not return is taken to be midway between its lowest hit and the floor. */
 function averageSimilarities(similarityMaps, similarityFloor) {
   const userIds = new Set(similarityMaps.flatMap((similarities) => [...similarities.keys()]));
   const means = new Map();
   for (const similarities of similarityMaps) {
-    const lowestSimilarity = [...similarities.values()].at(-1) ?? similarityFloor;
+    const lowestSimilarity =
+      similarities.size > 0 ? Math.min(...similarities.values()) : similarityFloor;
     const estimate = (similarityFloor + lowestSimilarity) / 2;
     for (const userId of userIds) {
       const similarity = similarities.get(userId) ?? estimate;
@@ -67,7 +79,7 @@ function averageSimilarities(similarityMaps, similarityFloor) {
   return means;
 }
 
-async function findNearestUsers(baseQuery, matcher, { queryVector, roomId, neighborCount }) {
+async function findNeighbors(baseQuery, matcher, { queryVector, roomId, neighborCount }) {
   // Vectors from two models do not compare.
   const modelQuery = baseQuery.where('embedding_model', '==', matcher.embeddingModel);
   const scopedQuery = roomId ? modelQuery.where('room_ids', 'array-contains', roomId) : modelQuery;
@@ -82,12 +94,8 @@ async function findNearestUsers(baseQuery, matcher, { queryVector, roomId, neigh
       distanceThreshold: 1 - matcher.similarityFloor,
     })
     .get();
-
-  const similarities = new Map();
-  for (const neighbor of docs) {
-    if (!similarities.has(neighbor.get('user_id'))) {
-      similarities.set(neighbor.get('user_id'), 1 - neighbor.get('distance'));
-    }
-  }
-  return similarities;
+  return docs.map((neighbor) => ({
+    userId: neighbor.get('user_id'),
+    similarity: 1 - neighbor.get('distance'),
+  }));
 }

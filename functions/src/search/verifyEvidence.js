@@ -1,3 +1,4 @@
+import { listAnswers } from '../../common/profile.js';
 import { findQuote } from '../../common/search.js';
 import { normalizeLine, truncateText } from '../../common/text.js';
 
@@ -17,11 +18,11 @@ export function verifyEvidence(evidence, profile) {
 }
 
 /** Returns '' if no single field contains `quote`. */
-function findProfileSpelling({ promptAnswers, longText }, quote) {
-  for (const text of [...promptAnswers, longText]) {
-    const range = findQuote(text, quote);
+function findProfileSpelling(profile, quote) {
+  for (const { answer } of listAnswers(profile)) {
+    const range = findQuote(answer, quote);
     if (range) {
-      return text.slice(range.startIndex, range.endIndex);
+      return answer.slice(range.startIndex, range.endIndex);
     }
   }
   return '';

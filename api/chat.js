@@ -1,0 +1,108 @@
+import { collection, doc, limit, orderBy, query, serverTimestamp, where } from 'firebase/firestore';
+
+import { callFunction, commitWrite, subscribeToSnapshots } from './requests';
+
+const MAX_IN_FILTER_LENGTH = 30;
+
+export function sendMessage(services, { recipient, clientId, body }) {
+  return callFunction(services, 'sendMessage', { recipientId: recipient.userId, clientId, body });
+}
+
+export function subscribeToInbox({ firestore }, { userId, rowLimit }, observer) {
+  return subscribeToSnapshots(
+    queryConversations(firestore, userId, orderBy('last_message_at', 'desc'), limit(rowLimit)),
+    ({ docs }) => docs.map((snapshot) => parseConversation(snapshot, userId)),
+    observer,
+  );
+}
+
+/** Yields null until the first message. A document listener would be denied then, and end. */
+export function subscribeToConversation({ firestore }, { userId, conversationId }, observer) {
+  return subscribeToSnapshots(
+    queryConversations(firestore, userId, where('id', '==', conversationId)),
+    ({ docs: [snapshot] }) => (snapshot ? parseConversation(snapshot, userId) : null),
+    observer,
+  );
+}
+
+/** Yields the newest `rowLimit` messages, newest first. */
+export function subscribeToMessages({ firestore }, { userId, conversationId, rowLimit }, observer) {
+  const messages = collection(firestore, 'conversations', conversationId, 'messages');
+  return subscribeToSnapshots(
+    query(messages, orderBy('created_at', 'desc'), limit(rowLimit)),
+    ({ docs }) => docs.map((snapshot) => parseMessage(snapshot, userId)),
+    observer,
+  );
+}
+
+/** Yields objects from conversation id to the time it was last read, which is 0 for never. */
+export function subscribeToReadTimes({ firestore }, { userId, conversationIds }, observer) {
+  const unsubscribeFunctions = [];
+  for (let index = 0; index < conversationIds.length; index += MAX_IN_FILTER_LENGTH) {
+    const ids = conversationIds.slice(index, index + MAX_IN_FILTER_LENGTH);
+    const markers = query(
+      collection(firestore, 'read_markers'),
+      where('user_id', '==', userId),
+      where('conversation_id', 'in', ids),
+    );
+    unsubscribeFunctions.push(
+      subscribeToSnapshots(markers, ({ docs }) => parseReadTimes(ids, docs), observer),
+    );
+  }
+  return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+}
+
+export function markConversationRead(services, conversationId) {
+  const userId = services.auth.currentUser.uid;
+  return commitWrite(services, async (transaction) => {
+    transaction.set(doc(services.firestore, 'read_markers', `${conversationId}_${userId}`), {
+      conversation_id: conversationId,
+      user_id: userId,
+      last_read_at: serverTimestamp(),
+    });
+  });
+}
+
+function queryConversations(firestore, userId, ...constraints) {
+  const conversations = collection(firestore, 'conversations');
+  return query(conversations, where('visible_user_ids', 'array-contains', userId), ...constraints);
+}
+
+/** `person` is the other participant, or null if they deleted their account. */
+function parseConversation(snapshot, userId) {
+  const data = snapshot.data();
+  const personId = data.participant_ids.find((id) => id !== userId);
+  const person = data.participants[personId];
+  return {
+    conversationId: snapshot.id,
+    person: person
+      ? { userId: personId, displayName: person.display_name, photoUrl: person.photo_url }
+      : null,
+    lastMessage: data.last_message && {
+      isOwn: data.last_message.sender_id === userId,
+      preview: data.last_message.preview,
+    },
+    lastMessageAt: data.last_message_at.toMillis(),
+    isMessagingDisabled: data.is_messaging_disabled,
+  };
+}
+
+function parseMessage(snapshot, userId) {
+  const data = snapshot.data();
+  return {
+    messageId: snapshot.id,
+    clientId: data.client_id,
+    isOwn: data.sender_id === userId,
+    body: data.body,
+    state: data.state,
+    createdAt: data.created_at.toMillis(),
+  };
+}
+
+function parseReadTimes(conversationIds, markerSnapshots) {
+  const readTimes = Object.fromEntries(conversationIds.map((id) => [id, 0]));
+  for (const marker of markerSnapshots) {
+    readTimes[marker.get('conversation_id')] = marker.get('last_read_at').toMillis();
+  }
+  return readTimes;
+}

@@ -1,0 +1,56 @@
+import { GoogleSignin } from '@react-native-google-signin/google-signin';
+import { AppleAuthenticationScope, signInAsync } from 'expo-apple-authentication';
+import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
+import pTimeout from 'p-timeout';
+
+const REVOKE_TOKEN_URL = 'https://identitytoolkit.googleapis.com/v2/accounts:revokeToken';
+const REVOKE_TIMEOUT_MS = 10_000;
+
+/** Each request function resolves to null if the user cancels. */
+export function createCredentials(googleConfig) {
+  GoogleSignin.configure(googleConfig);
+  return { requestAppleTokens, requestGoogleIdToken, revokeAppleToken };
+}
+
+async function requestGoogleIdToken() {
+  await GoogleSignin.hasPlayServices();
+  const { data } = await GoogleSignin.signIn();
+  // Firebase holds the session. Google's own would skip the account chooser next time.
+  await GoogleSignin.signOut();
+  return data?.idToken ?? null;
+}
+
+async function requestAppleTokens() {
+  const rawNonce = randomUUID();
+  try {
+    const { identityToken } = await signInAsync({
+      requestedScopes: [AppleAuthenticationScope.EMAIL],
+      nonce: await digestStringAsync(CryptoDigestAlgorithm.SHA256, rawNonce),
+    });
+    return { idToken: identityToken, rawNonce };
+  } catch (error) {
+    if (error.code === 'ERR_REQUEST_CANCELED') {
+      return null;
+    }
+    throw error;
+  }
+}
+
+// The JS SDK's revokeAccessToken takes an access token, and native sign-in yields only a code.
+async function revokeAppleToken(auth) {
+  const { authorizationCode } = await signInAsync();
+  const request = fetch(`${REVOKE_TOKEN_URL}?key=${auth.config.apiKey}`, {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json' },
+    body: JSON.stringify({
+      providerId: 'apple.com',
+      tokenType: 'CODE',
+      token: authorizationCode,
+      idToken: await auth.currentUser.getIdToken(),
+    }),
+  });
+  const response = await pTimeout(request, { milliseconds: REVOKE_TIMEOUT_MS });
+  if (!response.ok) {
+    throw new Error(`accounts:revokeToken returned HTTP ${response.status}`);
+  }
+}

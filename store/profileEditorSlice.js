@@ -1,0 +1,107 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+import { profileApi } from './profileSlice';
+import { runMutation } from './serverApi';
+import { sessionStarted } from './sessionSlice';
+
+export const REMOVED_PHOTO = { uri: null, base64: null };
+
+const initialState = {
+  /** The edited text, or null while it is untouched. */
+  draft: null,
+  /** A picked photo, REMOVED_PHOTO, or null while it is untouched. */
+  photo: null,
+  /** 'editing', 'savingText', 'savingPhoto' or 'saved'. */
+  status: 'editing',
+  /** A failure with a `step`: 'pickingPhoto', 'savingText' or 'savingPhoto'. */
+  failure: null,
+};
+
+export const profileEditorSlice = createSlice({
+  name: 'profileEditor',
+  initialState,
+  reducers: {
+    draftChanged(state, { payload: draft }) {
+      state.draft = draft;
+    },
+    photoChanged(state, { payload: photo }) {
+      state.photo = photo;
+      state.failure = null;
+    },
+    statusChanged(state, { payload: status }) {
+      state.status = status;
+      state.failure = null;
+    },
+    stepFailed(state, { payload: failure }) {
+      state.status = 'editing';
+      state.failure = failure;
+    },
+    editorReset: () => initialState,
+  },
+  extraReducers: (builder) =>
+    builder.addCase(sessionStarted, (state, { payload: { entries } }) => {
+      state.draft = entries.profileDraft ?? null;
+    }),
+  selectors: {
+    selectProfileDraft: (state) => state.draft,
+    selectEditedPhoto: (state) => state.photo,
+    selectEditorStatus: (state) => state.status,
+    selectEditorFailure: (state) => state.failure,
+  },
+});
+
+const { statusChanged, stepFailed } = profileEditorSlice.actions;
+export const { draftChanged, photoChanged, editorReset } = profileEditorSlice.actions;
+export const { selectProfileDraft, selectEditedPhoto, selectEditorStatus, selectEditorFailure } =
+  profileEditorSlice.selectors;
+
+/** Saves the text first, so that a failed upload cannot lose it. */
+export function saveEdits() {
+  const { saveProfile, uploadPhoto, deletePhoto } = profileApi.endpoints;
+  return async (dispatch, getState) => {
+    const draft = selectProfileDraft(getState());
+    const photo = selectEditedPhoto(getState());
+    try {
+      if (draft) {
+        dispatch(statusChanged('savingText'));
+        await dispatch(runMutation(saveProfile, draft)).unwrap();
+      }
+      if (photo) {
+        dispatch(statusChanged('savingPhoto'));
+        const endpoint = photo.base64 ? uploadPhoto : deletePhoto;
+        await dispatch(runMutation(endpoint, photo.base64)).unwrap();
+      }
+      dispatch(statusChanged('saved'));
+    } catch (failure) {
+      dispatch(stepFailed({ ...failure, step: selectEditorStatus(getState()) }));
+    }
+  };
+}
+
+export function pickPhoto() {
+  return async (dispatch, getState, { photoPicker }) => {
+    if (await photoPicker.requestPermission()) {
+      await dispatch(applyPickedPhoto(photoPicker.pickPhoto()));
+    } else {
+      dispatch(stepFailed({ step: 'pickingPhoto', reason: 'photos_denied' }));
+    }
+  };
+}
+
+export function restorePendingPhoto() {
+  return (dispatch, getState, { photoPicker }) =>
+    dispatch(applyPickedPhoto(photoPicker.getPendingPhoto()));
+}
+
+function applyPickedPhoto(photoPromise) {
+  return async (dispatch) => {
+    try {
+      const photo = await photoPromise;
+      if (photo) {
+        dispatch(photoChanged(photo));
+      }
+    } catch {
+      dispatch(stepFailed({ step: 'pickingPhoto', reason: 'photo_unsupported' }));
+    }
+  };
+}

@@ -1,0 +1,37 @@
+import { PHONE_VIEWPORT } from '../appWindow.js';
+
+export const OUTPUT_DIRECTORY = 'screenshots';
+
+const PHONE = { viewport: PHONE_VIEWPORT, insets: { top: 47, bottom: 34 } };
+const SMALL_PHONE = { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } };
+const VARIANTS = [
+  { directory: 'small', colorScheme: 'light', ...SMALL_PHONE },
+  { directory: 'dark', colorScheme: 'dark', ...PHONE },
+  { directory: 'light', colorScheme: 'light', ...PHONE },
+];
+
+/** Waits for `expectedText`, then saves what the page shows in each variant. */
+export async function captureState({ page, waitForText }, name, expectedText) {
+  await waitForText(expectedText);
+  const session = await page.context().newCDPSession(page);
+  for (const { directory, colorScheme, viewport, insets } of VARIANTS) {
+    await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    await page.setViewportSize(viewport);
+    await page.emulateMedia({ colorScheme });
+    await page.evaluate(waitUntilPainted);
+    await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${directory}/${name}.png` });
+  }
+}
+
+// Runs in the page. The safe-area library learns of new insets at the end of a CSS transition.
+async function waitUntilPainted() {
+  const waitForFrame = () => new Promise(requestAnimationFrame);
+  await waitForFrame();
+  const transitions = document.getAnimations().filter((animation) => animation.transitionProperty);
+  await Promise.allSettled(transitions.map(({ finished }) => finished));
+  const visibleImages = [...document.images].filter(
+    (image) => image.checkVisibility() && image.y < window.innerHeight,
+  );
+  await Promise.allSettled(visibleImages.map((image) => image.decode()));
+  await waitForFrame().then(waitForFrame).then(waitForFrame);
+}

@@ -1,0 +1,13 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { KaushanScript_400Regular } from '@expo-google-fonts/kaushan-script/400Regular';
+import Ionicons from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf';
+
+export const FONT_FILES = {
+  Inter_400Regular,
+  Inter_500Medium,
+  Inter_600SemiBold,
+  KaushanScript_400Regular,
+  Ionicons,
+};
