@@ -1,6 +1,6 @@
-import { DELETE_ACCOUNT_TIMEOUT_SECONDS } from '../functions/common/limits';
+import { DELETE_ACCOUNT_TIMEOUT_SECONDS } from '../functions/common/limits.js';
 
-import { callFunction } from './requests';
+import { callFunction } from './requests.js';
 
 export async function deleteAccount(services) {
   const { auth, credentials } = services;

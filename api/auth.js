@@ -8,7 +8,7 @@ import {
 } from 'firebase/auth';
 import { doc } from 'firebase/firestore';
 
-import { callFunction, subscribeToSnapshots } from './requests';
+import { callFunction, subscribeToSnapshots } from './requests.js';
 
 export function requestCode(services, email) {
   return callFunction(services, 'requestCode', { email });

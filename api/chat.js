@@ -1,6 +1,6 @@
 import { collection, doc, limit, orderBy, query, serverTimestamp, where } from 'firebase/firestore';
 
-import { callFunction, commitWrite, subscribeToSnapshots } from './requests';
+import { callFunction, commitWrite, subscribeToSnapshots } from './requests.js';
 
 const MAX_IN_FILTER_LENGTH = 30;
 

@@ -1,6 +1,6 @@
 import { collection, query, where } from 'firebase/firestore';
 
-import { callFunction, subscribeToSnapshots } from './requests';
+import { callFunction, subscribeToSnapshots } from './requests.js';
 
 export function blockUser(services, userId) {
   return callFunction(services, 'blockUser', { userId });

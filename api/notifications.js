@@ -1,6 +1,6 @@
 import pTimeout from 'p-timeout';
 
-import { callFunction } from './requests';
+import { callFunction } from './requests.js';
 
 // iOS never answers a token request while it cannot reach APNs.
 const TOKEN_TIMEOUT_MS = 15_000;

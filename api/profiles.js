@@ -1,9 +1,9 @@
 import { doc, serverTimestamp } from 'firebase/firestore';
 
-import { parseProfile } from '../functions/common/profile';
-import { normalizeLine, normalizeText } from '../functions/common/text';
+import { parseProfile } from '../functions/common/profile.js';
+import { normalizeLine, normalizeText } from '../functions/common/text.js';
 
-import { callFunction, commitWrite, subscribeToSnapshots } from './requests';
+import { callFunction, commitWrite, subscribeToSnapshots } from './requests.js';
 
 function getOwnProfileReference({ auth, firestore }) {
   return doc(firestore, 'profiles', auth.currentUser.uid);

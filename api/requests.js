@@ -2,7 +2,7 @@ import { onSnapshot, runTransaction } from 'firebase/firestore';
 import { httpsCallable } from 'firebase/functions';
 import pTimeout from 'p-timeout';
 
-import { convertToFailure } from './failure';
+import { convertToFailure } from './failure.js';
 
 const REQUEST_TIMEOUT_MS = 20_000;
 

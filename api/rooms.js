@@ -1,6 +1,6 @@
 import { collection, doc, orderBy, query, where } from 'firebase/firestore';
 
-import { callFunction, subscribeToSnapshots } from './requests';
+import { callFunction, subscribeToSnapshots } from './requests.js';
 
 export function createRoom(services, { name, description }) {
   return callFunction(services, 'createRoom', { name, description });

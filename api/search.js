@@ -1,8 +1,8 @@
 import { collection, limit, orderBy, query as buildQuery, where } from 'firebase/firestore';
 
-import { SEARCH_TIMEOUT_SECONDS } from '../functions/common/limits';
+import { SEARCH_TIMEOUT_SECONDS } from '../functions/common/limits.js';
 
-import { callFunction, subscribeToSnapshots } from './requests';
+import { callFunction, subscribeToSnapshots } from './requests.js';
 
 const RECENT_SEARCH_COUNT = 10;
 

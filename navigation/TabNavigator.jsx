@@ -11,7 +11,7 @@ import { selectUnreadCount } from '../store/inboxSlice';
 import { FONTS, TYPOGRAPHY } from '../theme/tokens';
 import { createStyles, useTheme } from '../theme/useTheme';
 
-const TAB_BAR_HEIGHT = 58;
+const TAB_BAR_HEIGHT = 62;
 const { Navigator, Screen } = createBottomTabNavigator();
 
 function buildTabOptions(label, icon) {
@@ -70,7 +70,7 @@ export function TabNavigator() {
 }
 
 const useStyles = createStyles((colors) => ({
-  tabBar: { borderTopWidth: 0, elevation: 0, backgroundColor: colors.background },
+  tabBar: { paddingTop: 4, borderTopWidth: 0, elevation: 0, backgroundColor: colors.background },
   label: { ...TYPOGRAPHY.caption, fontFamily: FONTS.medium, fontWeight: 'normal' },
   badge: {
     fontFamily: FONTS.semibold,

@@ -75,11 +75,14 @@ export const roomsSlice = createSlice({
       state.joinedRoomIds?.includes(roomId) ? state.roomsById[roomId] : undefined,
     selectRoomCode: (state, roomId) => state.codesByRoomId[roomId],
     selectRoomsFailure: (state) => state.failure,
-    /** Returns null until there is either a room to show or the certainty that there is none. */
+    /** Archived rooms come last. Null until there is a room to show, or known to be none. */
     selectRooms: createSelector(
       [(state) => state.joinedRoomIds, (state) => state.roomsById],
       (joinedRoomIds, roomsById) => {
-        const rooms = (joinedRoomIds ?? []).map((roomId) => roomsById[roomId]).filter(Boolean);
+        const rooms = (joinedRoomIds ?? [])
+          .map((roomId) => roomsById[roomId])
+          .filter(Boolean)
+          .sort((first, second) => first.isArchived - second.isArchived);
         return rooms.length > 0 || joinedRoomIds?.length === 0 ? rooms : null;
       },
     ),

@@ -6,9 +6,10 @@ export function getFirstName(name) {
   return splitWords(name)[0];
 }
 
+/** Two letters of a script without capitals, such as Arabic, would read as a word, so it gets one. */
 export function getInitials(name) {
-  return splitWords(name)
-    .slice(0, 2)
-    .map((word) => String.fromCodePoint(word.codePointAt(0)).toUpperCase())
-    .join('');
+  const [first = '', second = ''] = splitWords(name).map((word) =>
+    String.fromCodePoint(word.codePointAt(0)).toUpperCase(),
+  );
+  return first === first.toLowerCase() ? first : first + second;
 }

@@ -25,7 +25,7 @@ export function EmptyState({ icon, pastel, title, message, action }) {
       <Text variant="title" style={styles.centered}>
         {title}
       </Text>
-      <Text color="textSecondary" style={styles.centered}>
+      <Text color="textSecondary" style={[styles.centered, styles.message]}>
         {message}
       </Text>
       {action && <Button isCompact style={styles.action} {...action} />}
@@ -53,6 +53,7 @@ const useStyles = createStyles((colors) => ({
   sideTile: { position: 'absolute', top: 18, width: 64, height: 68, borderRadius: 20 },
   leftTile: { left: 2, backgroundColor: colors.surfaceMuted, transform: [{ rotate: '-12deg' }] },
   rightTile: { right: 2, backgroundColor: colors.primaryTint, transform: [{ rotate: '12deg' }] },
-  centered: { maxWidth: 300, textAlign: 'center' },
+  centered: { textAlign: 'center' },
+  message: { maxWidth: 330 },
   action: { marginTop: SPACING.gap },
 }));

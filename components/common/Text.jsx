@@ -16,7 +16,8 @@ export function Text({ variant = 'body', weight, color = 'text', style, ...props
       style={[
         TYPOGRAPHY[variant],
         weight && { fontFamily: FONTS[weight] },
-        { color: colors[color] },
+        // A right-to-left name stays beside its avatar instead of moving to the far edge.
+        { color: colors[color], textAlign: props.numberOfLines || isHeading ? 'left' : 'auto' },
         style,
       ]}
       {...props}

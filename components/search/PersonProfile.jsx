@@ -9,6 +9,8 @@ import { Span, Text } from '../common/Text';
 
 import { ReasonCard } from './ReasonCard';
 
+const NAMED_ROOM_COUNT = 3;
+
 /** Shows the name and the reason at once, and the answers when `profile` has loaded. */
 export function PersonProfile({
   person,
@@ -17,7 +19,6 @@ export function PersonProfile({
   failure,
   onRetry,
 }) {
-  const roomNames = profile?.sharedRooms.map(({ name }) => name).join(', ');
   const quotes = evidence.map(({ quote }) => quote);
   return (
     <>
@@ -25,7 +26,7 @@ export function PersonProfile({
         name={person.displayName}
         photoUrl={person.photoUrl}
         avatarSize={96}
-        detail={roomNames ? `Also in ${roomNames}` : null}
+        detail={describeSharedRooms(profile?.sharedRooms ?? [])}
       />
       {reason && <ReasonCard reason={reason} />}
       {profile &&
@@ -48,6 +49,15 @@ export function PersonProfile({
       )}
     </>
   );
+}
+
+function describeSharedRooms(rooms) {
+  if (rooms.length === 0) {
+    return null;
+  }
+  const names = rooms.slice(0, NAMED_ROOM_COUNT).map(({ name }) => name);
+  const otherCount = rooms.length - names.length;
+  return `Also in ${names.join(', ')}${otherCount > 0 ? ` and ${otherCount} more` : ''}`;
 }
 
 function AnswerCard({ prompt, answer, quotes }) {

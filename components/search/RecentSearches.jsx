@@ -12,6 +12,7 @@ import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 
+import { SearchTips } from './SearchTips';
 import { useScopeName } from './useScopeName';
 
 export function RecentSearches({ onOpen }) {
@@ -19,7 +20,7 @@ export function RecentSearches({ onOpen }) {
   const [deleteSearches, { error, isLoading, originalArgs: deletedIds }] =
     useDeleteSearchesMutation();
   if (searches.length === 0) {
-    return null;
+    return <SearchTips />;
   }
   return (
     <>

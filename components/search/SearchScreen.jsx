@@ -14,9 +14,11 @@ import { ScopeChips } from './ScopeChips';
 
 // From the first line of the query to below the search button.
 const SEARCH_BUTTON_CLEARANCE = 150;
+const MAX_GREETED_NAME_LENGTH = 14;
 
 export function SearchScreen({ navigation }) {
   const profile = useSelector(selectOwnProfile);
+  const firstName = getFirstName(profile.displayName);
   const openResults = (search) => navigation.navigate('Results', search);
   return (
     <Screen>
@@ -26,7 +28,7 @@ export function SearchScreen({ navigation }) {
         <Text variant="headline">
           {'Who are you\n'}
           <Span color="accent">looking for</Span>
-          {`, ${getFirstName(profile.displayName)}?`}
+          {firstName.length <= MAX_GREETED_NAME_LENGTH ? `, ${firstName}?` : '?'}
         </Text>
         <ScopeChips />
         <QueryCard onSearch={openResults} />

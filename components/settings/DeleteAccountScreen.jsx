@@ -18,7 +18,7 @@ import { useAccountDeletion } from './useAccountDeletion';
 
 const CONFIRMATION_WORD = 'DELETE';
 
-export function DeleteAccountScreen() {
+export function DeleteAccountScreen({ navigation }) {
   const isOnline = useSelector(selectIsOnline);
   const isFindMeOn = useSelector(selectOwnProfile)?.findMe;
   const { deleteAccount, isDeleting, errorMessage } = useAccountDeletion();
@@ -53,7 +53,8 @@ export function DeleteAccountScreen() {
             tone="info"
             icon="eye-off-outline"
             title="Just need a break?"
-            message="Turn off Find me in Settings and keep your profile."
+            message="Turn off Find me and keep your profile."
+            actions={[{ label: 'Back to Settings', onPress: navigation.goBack }]}
           />
         )}
         <TextField

@@ -29,7 +29,7 @@ export async function openAppWindow(preview, options = '') {
     page.getByLabel(label, { exact: true }).filter({ visible: true }).last();
   const pressControl = (label, clickOptions) => findControl(label).click(clickOptions);
   const fillField = (label, text) => findControl(label).fill(text);
-  const waitForText = (text) => page.getByText(text).filter({ visible: true }).first().waitFor();
+  const findText = (text) => page.getByText(text).filter({ visible: true }).first();
   const openPath = (urlPath) => page.goto(`${preview.url}${urlPath}?emulators=test&${options}`);
 
   await openPath('/');
@@ -39,7 +39,8 @@ export async function openAppWindow(preview, options = '') {
     fillField,
     openPath,
     pressControl,
-    waitForText,
+    findText,
+    waitForText: (text) => findText(text).waitFor(),
     waitForControl: (label) => findControl(label).waitFor(),
 
     async setOffline(isOffline) {

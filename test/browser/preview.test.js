@@ -1,5 +1,5 @@
-import { connectBackend, waitUntilIndexed } from '../support/backend.js';
-import { createEmail, createUser } from '../support/users.js';
+import { connectBackend } from '../support/backend.js';
+import { createEmail, createUser, waitUntilIndexed } from '../support/users.js';
 
 import { openAppWindow } from './appWindow.js';
 import { startPreview } from './previewServer.js';

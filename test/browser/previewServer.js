@@ -1,7 +1,8 @@
+import { exec } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
+import { promisify } from 'node:util';
 
-import { execa } from 'execa';
 import express from 'express';
 import { chromium } from 'playwright-core';
 import which from 'which';
@@ -11,15 +12,10 @@ const BUNDLE_DIRECTORY = path.resolve('dev/dist');
 /** Bundles the dev entry for the browser, serves it on loopback and starts Chromium. */
 export async function startPreview() {
   const executablePath = process.env.CHROMIUM_PATH ?? (await which('chromium'));
-  await execa(
-    'expo',
-    ['export', '--platform', 'web', '--dev', '--no-minify', '--output-dir', 'dist'],
-    {
-      cwd: 'dev',
-      preferLocal: true,
-      env: { NODE_ENV: 'development' },
-    },
-  );
+  await promisify(exec)('expo export --platform web --dev --no-minify', {
+    cwd: 'dev',
+    env: { ...process.env, NODE_ENV: 'development' },
+  });
 
   const server = express()
     .use(express.static(BUNDLE_DIRECTORY))

@@ -1,5 +1,3 @@
-import pRetry from 'p-retry';
-
 import { getFunctionsUrl } from '../../dev/emulatorAddresses.js';
 import { connectAdmin } from '../../dev/emulatorAdmin.js';
 import { createFilePhotoStore } from '../../dev/filePhotoStore.js';
@@ -35,17 +33,4 @@ export function connectBackend({ projectId, photoDirectory = PHOTO_DIRECTORY } =
       (await backend.firestore.collection(path).get()).docs.map((snapshot) => snapshot.data()),
     updateDocument: (path, fields) => backend.firestore.doc(path).update(fields),
   });
-}
-
-/** Waits for the emulated trigger to index the user's profile. */
-export function waitUntilIndexed(backend, user) {
-  return pRetry(
-    async () => {
-      const { index_state: indexState } = await backend.readDocument(`profiles/${user.id}`);
-      if (indexState !== 'indexed') {
-        throw new Error(`index_state of ${user.id} is ${indexState}`);
-      }
-    },
-    { retries: 1200, factor: 1, minTimeout: 50 },
-  );
 }

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import pRetry from 'p-retry';
+
 import { writeUserDocuments } from '../../dev/userDocuments.js';
 
 export const FINDABLE_ANSWERS = ['I keep bees in Leeds.', 'Swarm control and honey labels.', ''];
@@ -19,4 +21,23 @@ export async function createUser({ auth, firestore }, fields) {
   };
   await writeUserDocuments(firestore, user);
   return { ...user, email };
+}
+
+/** Creates up to three users, named Ana, Ben and Cleo. */
+export function createUsers(backend, userCount) {
+  const names = ['Ana', 'Ben', 'Cleo'].slice(0, userCount);
+  return Promise.all(names.map((displayName) => createUser(backend, { displayName })));
+}
+
+/** Waits for the emulated trigger to index the user's profile. */
+export function waitUntilIndexed(backend, user) {
+  return pRetry(
+    async () => {
+      const { index_state: indexState } = await backend.readDocument(`profiles/${user.id}`);
+      if (indexState !== 'indexed') {
+        throw new Error(`index_state of ${user.id} is ${indexState}`);
+      }
+    },
+    { retries: 1200, factor: 1, minTimeout: 50 },
+  );
 }

@@ -11,14 +11,15 @@ const VARIANTS = [
 ];
 
 /** Waits for `expectedText`, then saves what the page shows in each variant. */
-export async function captureState({ page, waitForText }, name, expectedText) {
-  await waitForText(expectedText);
+export async function captureState({ page, findText }, name, expectedText) {
+  await findText(expectedText).waitFor();
   const session = await page.context().newCDPSession(page);
   for (const { directory, colorScheme, viewport, insets } of VARIANTS) {
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.setViewportSize(viewport);
     await page.emulateMedia({ colorScheme });
     await page.evaluate(waitUntilPainted);
+    await findText(expectedText).scrollIntoViewIfNeeded();
     await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${directory}/${name}.png` });
   }
 }

@@ -1,7 +1,6 @@
 import { deleteRateLimits } from '../../../functions/src/rateLimit.js';
-import { waitUntilIndexed } from '../../support/backend.js';
 import { createRoom, sendMessage } from '../../support/scenarios.js';
-import { createUser } from '../../support/users.js';
+import { createUser, waitUntilIndexed } from '../../support/users.js';
 
 import { searchFor } from './viewer.js';
 

@@ -1,3 +1,4 @@
+import { rejectRequest } from '../../support/faults.js';
 import { fillRateLimit } from '../../support/rateLimits.js';
 
 import { createViewer, searchFor } from './viewer.js';
@@ -34,7 +35,6 @@ export async function captureSearch({ openApp }) {
     await app.captureState('person-loading', 'Why they fit');
   });
   await app.captureState('person-reason', 'Also in');
-  await app.page.getByText('I swim in the sea').scrollIntoViewIfNeeded();
   await app.captureState('person-long-description', 'I swim in the sea');
   await app.pressControl('Block');
   await app.captureState('person-block', 'Block Inês Carvalho?');
@@ -55,9 +55,8 @@ export async function captureSearch({ openApp }) {
 export async function captureSearchLimits({ openApp, backend }) {
   const viewer = await createViewer(backend);
   // This process's Matcher stands in for a provider outage, and the app reopens that search.
-  const failRequest = () => Promise.reject(new Error('simulated provider outage'));
   const query = 'A designer in Lisbon';
-  Object.assign(backend.matcher, { embedTexts: failRequest, rankCandidates: failRequest });
+  Object.assign(backend.matcher, { embedTexts: rejectRequest, rankCandidates: rejectRequest });
   const { results } = await backend.call('search', viewer, { query });
   await fillRateLimit(backend, 'search', viewer.id, { ageMinutes: 38 });
 
@@ -79,6 +78,7 @@ export async function captureSearchLimits({ openApp, backend }) {
   const errorCount = app.errors.length;
   await app.page.route(/getProfile/, (route) => route.fulfill({ json: { result: {} } }));
   await app.pressControl(new RegExp(`^${displayName}`));
+  // Hides the error overlay of development bundles.
   await app.page.addStyleTag({ content: 'body > [id^="error"] { display: none; }' });
   await app.captureState('launch-error-boundary', 'Restart Somewho');
   app.errors.splice(errorCount);

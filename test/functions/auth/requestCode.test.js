@@ -1,6 +1,7 @@
 import { warn } from 'firebase-functions/logger';
 
 import { createSmtpMailer } from '../../../functions/src/adapters/smtpMailer.js';
+import { hangRequest } from '../../support/faults.js';
 import { extractSignInCode, readLastMail } from '../../support/mailbox.js';
 import { countOutcomes, expectRefusal, setUpServer } from '../../support/server.js';
 import { SMTP_SETTINGS } from '../../support/settings.js';
@@ -66,7 +67,7 @@ test('allows 10 requests per address in an hour', async () => {
 });
 
 test('refuses when the mail server never answers', async () => {
-  server.mailer = { sendMail: () => new Promise(() => {}) };
+  server.mailer = { sendMail: hangRequest };
 
   await expectRefusal(requestCode('ana@example.com'), 'email_not_sent');
 });
