@@ -18,9 +18,9 @@ export function buildExplanation(requirement, sentences) {
   const evidence = stems
     .map((stem) => words.find((word) => extractStems(word).includes(stem)))
     .filter(Boolean)
-    .map((word) => ({ label: word[0].toUpperCase() + word.slice(1), quote: word }));
+    .map((word) => [word[0].toUpperCase() + word.slice(1), word]);
   return {
     reason: `“${truncateText(quotation, MAX_REASON_LENGTH - 2)}”`,
-    evidence: evidence.length > 0 ? evidence : [{ label: 'Close in meaning', quote: bestSentence }],
+    evidence: evidence.length > 0 ? evidence : [['Close in meaning', bestSentence]],
   };
 }

@@ -56,7 +56,7 @@ export async function openAppWindow(preview, options = '') {
       await pressControl('Continue with email');
       await fillField('Email address', email);
       await pressControl('Send code');
-      await waitForText('Check your email');
+      await findText('Check your email').waitFor();
       await fillField('Sign-in code', extractSignInCode(await readLastMail(email)));
     },
 

@@ -24,7 +24,7 @@ export function rankByWords({ query, candidates }) {
     if (!queryWords.every((word) => words.includes(word))) {
       return { id, score: 0, reason: '', evidence: [] };
     }
-    const evidence = queryWords.map((word) => ({ label: `Has ${word}`, quote: word }));
+    const evidence = queryWords.map((word) => [`Has ${word}`, word]);
     return { id, score: 9, reason: `Writes about ${queryWords.join(', ')}.`, evidence };
   });
   return { people };

@@ -69,7 +69,8 @@ async function rankBatch(matcher, { query, batch, deadline }) {
 }
 
 function buildMatch(profile, ranking) {
-  const evidence = verifyEvidence(ranking.evidence, profile);
+  const claimedEvidence = ranking.evidence.map(([label = '', quote = '']) => ({ label, quote }));
+  const evidence = verifyEvidence(claimedEvidence, profile);
   const reason = truncateText(normalizeLine(ranking.reason), MAX_REASON_LENGTH);
   const isReasonSupported = evidence.length > 0 && reason !== '';
   return {

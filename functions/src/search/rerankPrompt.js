@@ -12,7 +12,8 @@ export const rankingSchema = z.object({
       id: z.number(),
       score: z.number(),
       reason: z.string(),
-      evidence: z.array(z.object({ label: z.string(), quote: z.string() })),
+      // [label, quote] pairs. Objects would add output tokens, which dominate the search time.
+      evidence: z.array(z.array(z.string())),
     }),
   ),
 });
@@ -42,8 +43,8 @@ sexual orientation.
 For a score of ${MIN_FITTING_SCORE} or more:
 - "reason": one sentence of at most 140 characters, in the language of the query, that says what \
 in their own text fits. Start with a verb, and use no name or gendered pronoun.
-- "evidence": 1 to ${MAX_EVIDENCE_COUNT} items, one for each requirement that is met. "label" names the \
-requirement in one or two words, in the language of the query. "quote" is one to six consecutive \
+- "evidence": 1 to ${MAX_EVIDENCE_COUNT} [label, quote] pairs, one for each requirement that is met. The label names the \
+requirement in one or two words, in the language of the query. The quote is one to six consecutive \
 words copied exactly from one of that candidate's answers, never translated.
 
 For a lower score, "reason" is "" and "evidence" is [].

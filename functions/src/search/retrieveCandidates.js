@@ -12,18 +12,16 @@ const MAX_KEYWORD_CANDIDATE_COUNT = 10;
  * `needsConfirmation` marks a keyword hit that is shown only if the model confirms it.
  */
 export async function retrieveCandidates(dependencies, { userId, query, roomId }) {
-  const { firestore, matcher } = dependencies;
-  const [queryVectors, excludedUserIds, keywordUserIds] = await Promise.all([
-    embedQuery(matcher, query),
-    loadExcludedUserIds(firestore, userId),
-    findRareKeywordUserIds(firestore, query, roomId),
-  ]);
-  const pool = { excludedUserIds, roomId, requiresIndex: true };
-  const hasEmbeddingFailed = queryVectors === null;
-
-  const [similarUserIds, keywordProfiles] = await Promise.all([
-    hasEmbeddingFailed ? [] : findSimilarUserIds(dependencies, queryVectors, pool),
-    loadFirstProfiles(firestore, keywordUserIds, MAX_KEYWORD_CANDIDATE_COUNT, pool),
+  const { firestore } = dependencies;
+  const poolPromise = loadExcludedUserIds(firestore, userId).then((excludedUserIds) => ({
+    excludedUserIds,
+    roomId,
+    requiresIndex: true,
+  }));
+  const [pool, { similarUserIds, hasEmbeddingFailed }, keywordProfiles] = await Promise.all([
+    poolPromise,
+    retrieveByVector(dependencies, query, poolPromise),
+    retrieveByKeyword(firestore, { query, roomId }, poolPromise),
   ]);
   const similarProfiles = await loadFirstProfiles(
     firestore,
@@ -41,6 +39,20 @@ export async function retrieveCandidates(dependencies, { userId, query, roomId }
       needsConfirmation: !hasEmbeddingFailed && !similarityRanks.has(profile.userId),
     }));
   return { candidates, hasEmbeddingFailed };
+}
+
+async function retrieveByVector(dependencies, query, poolPromise) {
+  const queryVectors = await embedQuery(dependencies.matcher, query);
+  if (!queryVectors) {
+    return { similarUserIds: [], hasEmbeddingFailed: true };
+  }
+  const similarUserIds = await findSimilarUserIds(dependencies, queryVectors, await poolPromise);
+  return { similarUserIds, hasEmbeddingFailed: false };
+}
+
+async function retrieveByKeyword(firestore, { query, roomId }, poolPromise) {
+  const userIds = await findRareKeywordUserIds(firestore, query, roomId);
+  return loadFirstProfiles(firestore, userIds, MAX_KEYWORD_CANDIDATE_COUNT, await poolPromise);
 }
 
 /** Returns the first `count` of `userIds` that are in the pool, and reads no more than that takes. */

@@ -21,7 +21,7 @@ const buildRanking = (id, fields) => ({
   id,
   score: 8,
   reason: 'Keeps bees.',
-  evidence: [{ label: 'Bees', quote: 'keep bees' }],
+  evidence: [['Bees', 'keep bees']],
   ...fields,
 });
 const replyWith =
@@ -171,7 +171,7 @@ test('never shows a quote that is not in the person’s text, whatever the model
     id: fc.integer({ min: 0, max: 4 }),
     score: fc.integer({ min: 4, max: 11 }),
     reason: fc.string(),
-    evidence: fc.array(fc.record({ label: fc.string(), quote })),
+    evidence: fc.array(fc.oneof(fc.tuple(fc.string(), quote), fc.array(quote))),
   });
   const output = fc.oneof(
     { weight: 9, arbitrary: fc.record({ people: fc.array(ranking) }) },
