@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import { execa } from 'execa';
 
+import { reindexProfiles } from '../functions/src/indexing/reindexProfiles.js';
 import { seedDemoData } from './demo/seedDemoData.js';
 import { runWithEmulators } from './emulators.js';
 import { createDevDependencies, DATA_DIRECTORY, OUTPUT_PREFIX } from './serverDependencies.js';
@@ -26,6 +27,8 @@ async function printRoomCodes(firestore) {
 async function runApp() {
   const dependencies = createDevDependencies();
   await seedDemoData(dependencies);
+  // Covers a change of Matcher, and a save that the previous run had not indexed yet.
+  await reindexProfiles(dependencies);
   await printRoomCodes(dependencies.firestore);
   await dependencies.firestore.terminate();
   console.log(`${OUTPUT_PREFIX} Sign in with any email address. Its code appears here.`);

@@ -3,6 +3,8 @@ import { AppleAuthenticationScope, signInAsync } from 'expo-apple-authentication
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 import pTimeout from 'p-timeout';
 
+import appJson from '../app.json';
+
 const REVOKE_TOKEN_URL = 'https://identitytoolkit.googleapis.com/v2/accounts:revokeToken';
 const REVOKE_TIMEOUT_MS = 10_000;
 
@@ -41,7 +43,11 @@ async function revokeAppleToken(auth) {
   const { authorizationCode } = await signInAsync();
   const request = fetch(`${REVOKE_TOKEN_URL}?key=${auth.config.apiKey}`, {
     method: 'POST',
-    headers: { 'Content-Type': 'application/json' },
+    headers: {
+      'Content-Type': 'application/json',
+      // Apple issued the code to this bundle id.
+      'X-Ios-Bundle-Identifier': appJson.expo.ios.bundleIdentifier,
+    },
     body: JSON.stringify({
       providerId: 'apple.com',
       tokenType: 'CODE',

@@ -28,13 +28,25 @@ export const profileEditorSlice = createSlice({
       state.photo = photo;
       state.failure = null;
     },
-    statusChanged(state, { payload: status }) {
-      state.status = status;
+    saveStarted(state) {
+      state.status = 'savingText';
       state.failure = null;
     },
-    stepFailed(state, { payload: failure }) {
-      state.status = 'editing';
-      state.failure = failure;
+    textSaved(state) {
+      if (state.photo) {
+        state.status = 'savingPhoto';
+      }
+    },
+    pickFailed(state, { payload: reason }) {
+      state.failure = { reason, step: 'pickingPhoto' };
+    },
+    saveFinished(state, { payload: failure }) {
+      // The user left the editor while the save was running.
+      if (state.status === 'editing') {
+        return;
+      }
+      state.failure = failure && { ...failure, step: state.status };
+      state.status = failure ? 'editing' : 'saved';
     },
     editorReset: () => initialState,
   },
@@ -50,7 +62,7 @@ export const profileEditorSlice = createSlice({
   },
 });
 
-const { statusChanged, stepFailed } = profileEditorSlice.actions;
+const { saveStarted, textSaved, saveFinished, pickFailed } = profileEditorSlice.actions;
 export const { draftChanged, photoChanged, editorReset } = profileEditorSlice.actions;
 export const { selectProfileDraft, selectEditedPhoto, selectEditorStatus, selectEditorFailure } =
   profileEditorSlice.selectors;
@@ -61,19 +73,19 @@ export function saveEdits() {
   return async (dispatch, getState) => {
     const draft = selectProfileDraft(getState());
     const photo = selectEditedPhoto(getState());
+    dispatch(saveStarted());
     try {
       if (draft) {
-        dispatch(statusChanged('savingText'));
         await dispatch(runMutation(saveProfile, draft)).unwrap();
       }
+      dispatch(textSaved());
       if (photo) {
-        dispatch(statusChanged('savingPhoto'));
         const endpoint = photo.base64 ? uploadPhoto : deletePhoto;
         await dispatch(runMutation(endpoint, photo.base64)).unwrap();
       }
-      dispatch(statusChanged('saved'));
+      dispatch(saveFinished(null));
     } catch (failure) {
-      dispatch(stepFailed({ ...failure, step: selectEditorStatus(getState()) }));
+      dispatch(saveFinished(failure));
     }
   };
 }
@@ -83,7 +95,7 @@ export function pickPhoto() {
     if (await photoPicker.requestPermission()) {
       await dispatch(applyPickedPhoto(photoPicker.pickPhoto()));
     } else {
-      dispatch(stepFailed({ step: 'pickingPhoto', reason: 'photos_denied' }));
+      dispatch(pickFailed('photos_denied'));
     }
   };
 }
@@ -101,7 +113,7 @@ function applyPickedPhoto(photoPromise) {
         dispatch(photoChanged(photo));
       }
     } catch {
-      dispatch(stepFailed({ step: 'pickingPhoto', reason: 'photo_unsupported' }));
+      dispatch(pickFailed('photo_unsupported'));
     }
   };
 }

@@ -59,6 +59,12 @@ export function ProfileEditorScreen({ navigation }) {
     }
   }, [status, navigation, dispatch]);
 
+  // DiscardGuard resets an editor that has changes. This resets one that has none.
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => !hasChanges && dispatch(editorReset())),
+    [hasChanges, navigation, dispatch],
+  );
+
   function submitProfile() {
     setHasTriedToSave(true);
     if (invalidFieldMessage) {
