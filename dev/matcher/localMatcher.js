@@ -5,21 +5,23 @@ import { cacheEmbeddings } from './embeddingCache.js';
 import { rankCandidate } from './extractiveRanking.js';
 import { averageVectors } from './vectors.js';
 
+const MODEL_NAME = 'universal-sentence-encoder-lite';
+
 // The encoder compares sentences by form as well as topic, and profiles are in the first person.
 const THIRD_PERSON_PATTERN =
   /^(?:(?:I'm |I am )?looking for |I need )?(?:someone|somebody|anyone|a person|people)(?: who| that)? /i;
 
 /** Returns a Matcher on Universal Sentence Encoder Lite (Apache-2.0). It needs no key or network. */
-export function createLocalMatcher(embeddingCache) {
+export function createLocalMatcher() {
   let encoderPromise;
-  const encodeSentences = cacheEmbeddings(async (sentences) => {
+  const encodeSentences = cacheEmbeddings(MODEL_NAME, async (sentences) => {
     encoderPromise ??= loadEncoder();
     return (await encoderPromise).embed(sentences);
-  }, embeddingCache);
+  });
   const embedSentences = (sentences) => encodeSentences(sentences.map(rewriteInFirstPerson));
 
   return {
-    embeddingModel: 'universal-sentence-encoder-lite',
+    embeddingModel: MODEL_NAME,
     similarityFloor: 0.35,
     batchSize: MAX_CANDIDATE_COUNT,
 

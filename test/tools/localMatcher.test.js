@@ -4,7 +4,7 @@ import { promisify } from 'node:util';
 // The encoder runs in a process of its own, because it registers process-wide error listeners.
 const RANK_SCRIPT = `
   import { createLocalMatcher } from './dev/matcher/localMatcher.js';
-  const { people } = await createLocalMatcher(new Map()).rankCandidates(JSON.parse(process.argv[1]));
+  const { people } = await createLocalMatcher().rankCandidates(JSON.parse(process.argv[1]));
   console.log(JSON.stringify(people.map(({ reason }) => reason)));`;
 
 async function getReasons(query, texts) {
