@@ -94,5 +94,5 @@ function Chat({ conversationId, person: routePerson, reason }) {
 }
 
 const styles = StyleSheet.create({
-  notice: { paddingHorizontal: SPACING.gutter },
+  notice: { paddingHorizontal: SPACING.gutter, paddingBottom: 4 },
 });

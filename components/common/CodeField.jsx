@@ -56,7 +56,7 @@ const useStyles = createStyles((colors) => ({
     justifyContent: 'center',
     borderRadius: RADII.control,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.fieldBorder,
     backgroundColor: colors.surface,
   },
   active: { borderColor: colors.text },

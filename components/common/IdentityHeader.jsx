@@ -6,13 +6,17 @@ import { Avatar } from './Avatar';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
+const MAX_HEADLINE_LENGTH = 24;
+
 /** The picture and name at the top of a person's or a room's screen. */
 export function IdentityHeader({ name, photoUrl, avatarSize, detail }) {
   return (
     <View style={styles.header}>
       <Avatar name={name} photoUrl={photoUrl} size={avatarSize} />
       <View style={styles.texts}>
-        <Text variant="headline" maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}>
+        <Text
+          variant={name.length > MAX_HEADLINE_LENGTH ? 'title' : 'headline'}
+          maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}>
           {name}
         </Text>
         {detail && (

@@ -54,7 +54,7 @@ const useStyles = createStyles((colors) => ({
     paddingVertical: 12,
     borderRadius: RADII.control,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.fieldBorder,
     backgroundColor: colors.surface,
   },
   focused: { borderColor: colors.text },

@@ -95,7 +95,7 @@ export function InviteCard({ room: { roomId, name }, onEnlarge }) {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.gap, marginTop: SPACING.gap },
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 8 },
   texts: { flexGrow: 1 },
   hint: { maxWidth: 196 },
   button: { flexGrow: 1, minWidth: 150 },

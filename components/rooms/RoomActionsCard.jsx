@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { ROOM_CODE_LENGTH } from '../../functions/common/limits';
-import { SPACING } from '../../theme/tokens';
+import { MAX_FIXED_TEXT_SCALE, SPACING } from '../../theme/tokens';
 import { createStyles } from '../../theme/useTheme';
 import { Card } from '../common/Card';
 import { IconCircle } from '../common/IconCircle';
@@ -39,7 +39,7 @@ function RoomAction({ label, hint, icon, pastel, onPress }) {
       <Text weight="semibold" style={styles.label}>
         {label}
       </Text>
-      <Text variant="small" color="textSecondary">
+      <Text variant="small" color="textSecondary" maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}>
         {hint}
       </Text>
     </Touchable>

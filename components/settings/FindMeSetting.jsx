@@ -14,11 +14,7 @@ export function FindMeSetting({ isOn }) {
       <ListCard>
         <ListRow
           label="Find me"
-          detail={
-            isOn
-              ? 'People can find you in search.'
-              : 'You’re hidden from search. Your conversations go on.'
-          }
+          detail={isOn ? 'People can find you in search.' : 'You’re hidden from search.'}
           leading={
             isOn ? (
               <IconCircle icon="eye-outline" pastel="green" />

@@ -11,13 +11,14 @@ import {
   searchFor,
 } from '../support/phone/actions';
 import { createDesigner } from '../support/phone/people';
-import { backend, startAppAs } from '../support/phone/phone';
+import { backend, createPhone, startAppAs } from '../support/phone/phone';
 import { signInWithEmail } from '../support/phone/signIn';
 import { createRoom } from '../support/scenarios';
 import { createEmail, createUser } from '../support/users';
 
 test('1. a profile with one answer is saved, pending, and shows the findability hint', async () => {
   const email = createEmail();
+  await createPhone().startApp();
   await signInWithEmail(email);
 
   await fillField('Display name', 'Dana');

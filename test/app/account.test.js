@@ -13,7 +13,7 @@ import {
 } from '../support/phone/actions';
 import { createConversation, readMessageBodies } from '../support/phone/people';
 import { backend, startAppAs } from '../support/phone/phone';
-import { readSignInCode, submitEmail } from '../support/phone/signIn';
+import { signInWithEmail } from '../support/phone/signIn';
 import { createUser } from '../support/users';
 
 let conversation;
@@ -27,11 +27,6 @@ beforeEach(async () => {
 });
 
 const setStatus = (status) => backend.updateDocument(`users/${user.id}`, { status });
-
-async function signIn({ email }) {
-  await submitEmail(email);
-  await fillField('Sign-in code', await readSignInCode(email));
-}
 
 async function expectAccountDeleted() {
   await findControl('Continue with email');
@@ -55,7 +50,7 @@ test('a lifted suspension restores the account', async () => {
   await expectText('Account suspended');
   await setStatus('active');
 
-  await signIn(user);
+  await signInWithEmail(user.email);
 
   expect(await findControl('Inbox, 1 unread')).toBeOnTheScreen();
 });
@@ -70,7 +65,7 @@ test('a second account neither sees nor sends the first one’s queued message',
   await findControl('Continue with email');
   await phone.setOnline(true);
 
-  await signIn(await createUser(backend));
+  await signInWithEmail((await createUser(backend)).email);
 
   await pressControl('Inbox');
   await expectText('No conversations yet');

@@ -10,7 +10,7 @@ import {
   pressControl,
 } from '../support/phone/actions';
 import { backend, createPhone, startAppAs } from '../support/phone/phone';
-import { readSignInCode, submitEmail } from '../support/phone/signIn';
+import { signInWithEmail } from '../support/phone/signIn';
 import { createRoom } from '../support/scenarios';
 import { createEmail, createUsers } from '../support/users';
 
@@ -70,8 +70,7 @@ test('an invite link opened while signed out fills the join sheet after the firs
   await phone.startApp();
   phone.emitEvent('link', `somewho://join/${code}`);
 
-  await submitEmail(email);
-  await fillField('Sign-in code', await readSignInCode(email));
+  await signInWithEmail(email);
   await fillField('Display name', 'Dana');
   await pressControl('Save');
   await pressControl('Agree and save');

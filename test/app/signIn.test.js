@@ -11,7 +11,7 @@ import {
   pressControl,
 } from '../support/phone/actions';
 import { backend, createPhone, interceptNextCall, startAppAs } from '../support/phone/phone';
-import { readSignInCode, submitEmail } from '../support/phone/signIn';
+import { readSignInCode, signInWithEmail, submitEmail } from '../support/phone/signIn';
 import { createUser } from '../support/users';
 
 const GREETING = /looking for, Dana\?/;
@@ -27,10 +27,7 @@ describe('from Welcome', () => {
   });
 
   const signInMethods = {
-    async email() {
-      await submitEmail(user.email);
-      await fillField('Sign-in code', await readSignInCode(user.email));
-    },
+    email: () => signInWithEmail(user.email),
     async google() {
       phone.credentials.requestGoogleIdToken.mockResolvedValue(createProviderToken(user.email));
       await pressControl('Continue with Google');

@@ -40,7 +40,7 @@ async function createExtremeData(backend) {
 export async function captureExtremes({ openApp, backend }) {
   const app = await openApp();
   await app.signIn(await createExtremeData(backend));
-  await app.captureState('extreme-search', LONG_ROOM_NAME);
+  await app.captureState('extreme-search', 'Everyone');
   await searchFor(app, 'A zeppelin upholsterer');
   await app.captureState('extreme-results', 'people fit');
   await app.pressControl(/^María/);

@@ -9,7 +9,7 @@ const QUERY = 'A typography designer in Lisbon who has worked on wayfinding';
 export async function captureSearch({ openApp }) {
   const app = await openApp();
   await app.signIn(DANA);
-  await app.captureState('search-empty', 'Porto Makers');
+  await app.captureState('search-empty', 'Design Week 2027');
   await searchFor(app, 'A baker');
   await app.captureState('search-too-short', 'at least 10');
   await app.pressControl('Porto Makers');

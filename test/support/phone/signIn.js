@@ -1,5 +1,5 @@
 import { fillField, findControl, pressControl } from './actions';
-import { createPhone, mailbox } from './phone';
+import { mailbox } from './phone';
 
 export async function submitEmail(email) {
   await pressControl('Continue with email');
@@ -12,11 +12,8 @@ export async function readSignInCode(email) {
   return mailbox.extractSignInCode(await mailbox.readLastMail(email));
 }
 
-/** Starts the app on a new phone and signs in with the code from the SMTP server. */
+/** Signs in from Welcome with the code that the SMTP server received. */
 export async function signInWithEmail(email) {
-  const phone = createPhone();
-  await phone.startApp();
   await submitEmail(email);
   await fillField('Sign-in code', await readSignInCode(email));
-  return phone;
 }
