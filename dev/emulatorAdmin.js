@@ -1,3 +1,5 @@
+import { Agent } from 'node:http';
+
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
@@ -12,7 +14,9 @@ export function connectAdmin(firebaseConfig, projectId = PROJECT_ID) {
   // Without this variable and serviceAccountId, the SDK queries the cloud metadata server.
   process.env.METADATA_SERVER_DETECTION = 'none';
   const serviceAccountId = `emulator@${projectId}.iam.gserviceaccount.com`;
+  // No keep-alive: the Auth emulator closes an idle socket that a busy process may then reuse.
+  const httpAgent = new Agent({ keepAlive: false });
 
-  const app = initializeApp({ projectId, serviceAccountId }, projectId);
+  const app = initializeApp({ projectId, serviceAccountId, httpAgent }, projectId);
   return { auth: getAuth(app), firestore: getFirestore(app) };
 }

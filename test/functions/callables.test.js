@@ -48,7 +48,7 @@ function buildInvalidPayloads(payload) {
     fc.constantFrom('..', '__id__'),
   );
   const invalidFields = Object.keys(payload).map((field) =>
-    (/Id$|token/.test(field) ? fc.oneof(invalidValue, invalidId) : invalidValue).map((value) => ({
+    (field.endsWith('Id') ? fc.oneof(invalidValue, invalidId) : invalidValue).map((value) => ({
       ...payload,
       [field]: value,
     })),

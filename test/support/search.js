@@ -3,7 +3,7 @@ import { handleProfileSave } from '../../functions/src/indexing/indexingFunction
 import { createUser } from './users.js';
 
 export const TYPOGRAPHY_QUERY = 'a typography designer in Lisbon';
-export const TYPOGRAPHY_ANSWERS = ['Typography designer in Lisbon.', 'Font licensing.', ''];
+const TYPOGRAPHY_ANSWERS = ['Typography designer in Lisbon.', 'Font licensing.', ''];
 
 /** Creates a user and runs the handler that the profile trigger would run. */
 export async function createIndexedUser(server, fields) {

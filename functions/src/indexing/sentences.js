@@ -1,4 +1,5 @@
-export const MAX_PROFILE_SENTENCE_COUNT = 96;
+// With the whole text, this stays within the 100 inputs that some providers allow a request.
+const MAX_PROFILE_SENTENCE_COUNT = 96;
 
 const sentenceSegmenter = new Intl.Segmenter('en', { granularity: 'sentence' });
 // The segmenter continues a sentence when a full stop is followed by a lower-case letter, which is

@@ -4,7 +4,7 @@ import { createUser, createUsers, waitUntilIndexed } from '../users';
 import { backend } from './phone';
 
 /** Tests share one project, so each searches for a city that only its own profiles name. */
-export function createCityName() {
+function createCityName() {
   return `City${crypto.randomUUID().slice(0, 8)}`;
 }
 

@@ -84,18 +84,14 @@ export async function startAppAs(user) {
   return phone;
 }
 
-/** Routes requests to the callable `name` through `handleRequest(sendRequest)`. */
-export function interceptCallable(name, handleRequest) {
+/** Routes the next request to the callable `name` through `handleRequest(sendRequest)`. */
+export function interceptNextCall(name, handleRequest) {
   const { fetch } = global.nodeNetworkGlobals;
   global.fetch = (url, options) => {
-    const sendRequest = () => fetch(url, options);
-    return String(url).endsWith(`/${name}`) ? handleRequest(sendRequest) : sendRequest();
+    if (!String(url).endsWith(`/${name}`)) {
+      return fetch(url, options);
+    }
+    global.fetch = fetch;
+    return handleRequest(() => fetch(url, options));
   };
-}
-
-export function interceptNextCall(name, handleRequest) {
-  interceptCallable(
-    name,
-    jest.fn((sendRequest) => sendRequest()).mockImplementationOnce(handleRequest),
-  );
 }
