@@ -115,7 +115,7 @@ describe('a user with a profile', () => {
 
     await waitForSearchScreen();
     await waitUntilIndexed(backend, user);
-    expect((await readProfile()).keywords).toContain('mead');
+    expect((await readProfile()).keywords).toHaveProperty('mead');
   });
 
   test('loses an edit on Back only after confirming', async () => {

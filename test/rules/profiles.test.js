@@ -33,7 +33,7 @@ const LONGEST_ANSWER = 'a'.repeat(MAX_PROMPT_ANSWER_LENGTH);
 const SERVER_FIELDS = Object.entries({
   embedding: vector([0, 1]),
   indexed_text: 'Astronaut',
-  keywords: ['astronaut'],
+  keywords: { astronaut: true },
   photo_id: 'photo',
   photo_url: 'https://tracker.example/pixel',
   room_ids: ['room'],

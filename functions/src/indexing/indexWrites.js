@@ -30,7 +30,8 @@ export function writeIndex(firestore, profile, { embeddingModel, sentences, vect
       ...filters,
       ...(hasCurrentEmbedding ? {} : buildEmbeddingFields(indexedText)),
       indexed_text: indexedText,
-      keywords: extractKeywords(indexedText),
+      // A map, because the emulator answers an equality filter far faster than array-contains.
+      keywords: Object.fromEntries(extractKeywords(indexedText).map((word) => [word, true])),
       sentence_ids: sentenceIds,
       index_state: 'indexed',
     });

@@ -1,3 +1,5 @@
+import { FieldPath } from 'firebase-admin/firestore';
+
 import { extractKeywords } from '../indexing/keywords.js';
 
 import { querySearchableProfiles } from './searchableQueries.js';
@@ -14,7 +16,7 @@ export async function findRareKeywordUserIds(firestore, query, roomId) {
   const hitLists = await Promise.all(
     keywords.map((keyword) =>
       querySearchableProfiles(firestore)
-        .where('keywords', 'array-contains', keyword)
+        .where(new FieldPath('keywords', keyword), '==', true)
         .select('room_ids')
         .limit(MAX_RARE_HIT_COUNT + 1)
         .get(),

@@ -20,7 +20,7 @@ test('stores the joined text and its keywords', async () => {
   expect(await readProfile(user)).toMatchObject({
     index_state: 'indexed',
     indexed_text: 'Bees.\nCafé.\nMead.',
-    keywords: ['bees', 'cafe', 'mead'],
+    keywords: { bees: true, cafe: true, mead: true },
   });
 });
 

@@ -26,7 +26,7 @@ async function retrieveIds({ query = TYPOGRAPHY_QUERY, user = searcher, roomId }
 
 async function createUserWithoutKeywords(promptAnswers) {
   const user = await createIndexedUser(server, { promptAnswers });
-  await server.updateDocument(`profiles/${user.id}`, { keywords: [] });
+  await server.updateDocument(`profiles/${user.id}`, { keywords: {} });
   return user;
 }
 
