@@ -5,6 +5,7 @@ import path from 'node:path';
 import { execa } from 'execa';
 
 import { reindexProfiles } from '../functions/src/indexing/reindexProfiles.js';
+
 import { seedDemoData } from './demo/seedDemoData.js';
 import { runWithEmulators } from './emulators.js';
 import { createDevDependencies, DATA_DIRECTORY, OUTPUT_PREFIX } from './serverDependencies.js';
