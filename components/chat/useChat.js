@@ -14,6 +14,8 @@ import {
 import { selectIsForeground, selectIsOnline } from '../../store/deviceSlice';
 import { selectReadTimes, useMarkConversationReadMutation } from '../../store/inboxSlice';
 
+const MARKER_RETRY_MS = 5000;
+
 /** Keeps a conversation and its messages loaded, and marks them read while they are on screen. */
 export function useChat(conversationId) {
   const dispatch = useDispatch();
@@ -42,18 +44,15 @@ function useReadMarker(conversationId, lastReceivedAt) {
   const isForeground = useSelector(selectIsForeground);
   const isOnline = useSelector(selectIsOnline);
   const lastReadAt = useSelector((state) => selectReadTimes(state)[conversationId] ?? 0);
+  const isMarkerOutdated = isFocused && isForeground && isOnline && lastReceivedAt > lastReadAt;
 
+  // Repeats until the marker's snapshot shows that a write has succeeded.
   useEffect(() => {
-    if (isFocused && isForeground && isOnline && lastReceivedAt > lastReadAt) {
-      markConversationRead(conversationId);
+    if (!isMarkerOutdated) {
+      return undefined;
     }
-  }, [
-    isFocused,
-    isForeground,
-    isOnline,
-    lastReceivedAt,
-    lastReadAt,
-    conversationId,
-    markConversationRead,
-  ]);
+    markConversationRead(conversationId);
+    const intervalId = setInterval(() => markConversationRead(conversationId), MARKER_RETRY_MS);
+    return () => clearInterval(intervalId);
+  }, [isMarkerOutdated, lastReceivedAt, conversationId, markConversationRead]);
 }

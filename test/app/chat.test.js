@@ -153,10 +153,10 @@ test('keeps the history and disables the composer for a blocked person', async (
 });
 
 test('leaves a message that arrives in the background unread', async () => {
-  phone.emitEvent('foreground', false);
   await waitFor(async () =>
     expect(await backend.readDocument(`read_markers/${conversationId}_${ben.id}`)).toBeDefined(),
   );
+  phone.emitEvent('foreground', false);
 
   await sendMessage(backend, ana, ben, 'Are you there?');
   await findControl('They wrote: Are you there?');

@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { queryConversations } from '../chat/conversations.js';
 
 /** Returns the name and photo that conversations and blocks carry, to save a read per list row. */
@@ -22,8 +24,11 @@ export async function syncProfileCopies({ firestore }, userId) {
       firestore.collection('profiles').doc(userId),
       ...references,
     );
-    for (const { ref } of holders.filter((holder) => profile.exists && holder.exists)) {
-      transaction.update(ref, fieldsByCollection[ref.parent.id], buildProfileCopy(profile));
+    for (const holder of holders.filter(({ exists }) => exists && profile.exists)) {
+      const field = fieldsByCollection[holder.ref.parent.id];
+      if (!isDeepStrictEqual(holder.get(field), buildProfileCopy(profile))) {
+        transaction.update(holder.ref, field, buildProfileCopy(profile));
+      }
     }
   });
 }

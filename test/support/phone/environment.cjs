@@ -1,3 +1,5 @@
+const { Agent } = require('node:http');
+
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
 const XMLHttpRequest = require('xhr2');
 
@@ -6,6 +8,15 @@ const mailbox = require('../mailbox.js');
 
 // Loaded outside the test's module registry, which resolves packages as React Native does.
 const nodeModules = { backend: connectBackend(), mailbox };
+
+// No keep-alive: an emulator closes an idle socket that a busy test process may then reuse.
+XMLHttpRequest.nodejsSet({ httpAgent: new Agent({ keepAlive: false }) });
+
+function fetchWithoutKeepAlive(resource, options) {
+  const request = new Request(resource, options);
+  request.headers.set('connection', 'close');
+  return fetch(request);
+}
 
 /** Lets the real Firebase SDK reach the emulators from a jest-expo test. */
 module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
@@ -16,7 +27,7 @@ module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
     this.global.Date = class extends Date {};
     // jest-expo replaces these with stubs, and setup.js restores them.
     this.global.nodeNetworkGlobals = {
-      fetch,
+      fetch: fetchWithoutKeepAlive,
       Headers,
       Request,
       Response,
