@@ -1,13 +1,20 @@
 // Whitespace, zero-width characters, direction marks and blank fillers.
 const INVISIBLE_TEXT_PATTERN = /^[\s\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u2069\u2800\u3164]*$/;
+const SURROGATE_PATTERN = /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\uD800-\uDFFF]/g;
 const TRAILING_HIGH_SURROGATE_PATTERN = /[\uD800-\uDBFF]$/;
 
 /** Returns the stored form of `text`: NFC, LF line breaks, trimmed, and '' if nothing is visible. */
 export function normalizeText(text) {
-  if (INVISIBLE_TEXT_PATTERN.test(text)) {
+  const wellFormedText = removeLoneSurrogates(text);
+  if (INVISIBLE_TEXT_PATTERN.test(wellFormedText)) {
     return '';
   }
-  return text.normalize('NFC').replace(/\r\n?/g, '\n').trim();
+  return wellFormedText.normalize('NFC').replace(/\r\n?/g, '\n').trim();
+}
+
+// Text copied from an app that cut an emoji in half has one. Firestore rejects it as invalid UTF-8.
+function removeLoneSurrogates(text) {
+  return text.replace(SURROGATE_PATTERN, (match, surrogatePair) => surrogatePair ?? '');
 }
 
 /** Returns the stored form of a single-line field: each run of whitespace becomes one space. */

@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { dumpDatabase } from '../support/database.js';
 import { PNG_BASE64 } from '../support/images.js';
 import { expectRefusal, setUpServer } from '../support/server.js';
-import { createUser } from '../support/users.js';
+import { createUser, createUsers } from '../support/users.js';
 
 /** The required fields of each callable, with valid values. */
 const PAYLOADS = {
@@ -79,6 +79,23 @@ test.each(CALLABLE_NAMES)('%s refuses invalid payloads and changes nothing', asy
   );
 
   expect(await dumpDatabase(server.firestore)).toEqual(documentsBefore);
+});
+
+test.each([
+  ['createRoom', 'name'],
+  ['createRoom', 'description'],
+  ['fileReport', 'note'],
+  ['search', 'query'],
+  ['sendMessage', 'body'],
+])('%s stores a %s that ends in half an emoji without that half', async (name, field) => {
+  const [user, { id }] = await createUsers(server, 2);
+  const references = { recipientId: id, targetType: 'profile', targetId: id };
+
+  await server.call(name, user, { ...PAYLOADS[name], ...references, [field]: 'Keeps bees \uD83D' });
+
+  expect(Object.values(await dumpDatabase(server.firestore))).toContainEqual(
+    expect.objectContaining({ [field]: 'Keeps bees' }),
+  );
 });
 
 describe.each(USER_CALLABLE_NAMES)('%s', (name) => {

@@ -5,7 +5,16 @@ import {
 import { normalizeRoomCode } from '../../../functions/common/roomCode.js';
 import { findQuote } from '../../../functions/common/search.js';
 import { normalizeSignInCode } from '../../../functions/common/signIn.js';
-import { getTextLength, truncateText } from '../../../functions/common/text.js';
+import { getTextLength, normalizeText, truncateText } from '../../../functions/common/text.js';
+
+test.each([
+  ['Hi \uD83D', 'Hi'],
+  ['\uDE00Hi', 'Hi'],
+  ['😀\uD83D😀\uDE00', '😀😀'],
+  [' \uD83D ', ''],
+])('normalizeText(%j) removes the lone surrogates', (text, expectedText) => {
+  expect(normalizeText(text)).toBe(expectedText);
+});
 
 test.each([
   ['Ine\u0302s', 4],
