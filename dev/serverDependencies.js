@@ -28,7 +28,7 @@ export function createDevDependencies() {
       },
     },
     pushSender: {
-      async send({ token, conversationId }) {
+      async sendNotification({ token, conversationId }) {
         console.log(`${OUTPUT_PREFIX} Push to ${token}: conversation ${conversationId}`);
         return { isTokenExpired: false };
       },

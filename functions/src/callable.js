@@ -1,8 +1,7 @@
 import { HttpsError, onCall } from 'firebase-functions/https';
 
 import { assertUserStatus } from './auth/userStatus.js';
-
-export const DEFAULT_RUNTIME_OPTIONS = { memory: '256MiB', timeoutSeconds: 30, maxInstances: 20 };
+import { DEFAULT_RUNTIME_OPTIONS } from './runtimeOptions.js';
 
 /** Defines a callable that needs no sign-in. It runs `handler(dependencies, payload)`. */
 export function createPublicCallable(dependencies, { schema, handler, runtimeOptions }) {

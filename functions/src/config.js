@@ -1,3 +1,5 @@
+import { createPrivateKey } from 'node:crypto';
+
 import { z } from 'zod';
 
 const requiredText = z.string({ error: 'is not set' });
@@ -22,7 +24,7 @@ const serverSchema = matcherSchema.extend({
   SMTP_USER: requiredText,
   SMTP_PASSWORD: requiredText,
   MAIL_FROM: requiredText,
-  APNS_KEY: requiredText,
+  APNS_KEY: requiredText.refine(isPrivateKey, 'expected the contents of a .p8 file'),
   APNS_KEY_ID: requiredText,
   APNS_TEAM_ID: requiredText,
   APNS_USE_SANDBOX: z.stringbool().default(false),
@@ -65,25 +67,35 @@ export function readServerConfig(environment) {
       from: variables.MAIL_FROM,
     },
     apns: {
-      token: {
-        key: Buffer.from(variables.APNS_KEY),
-        keyId: variables.APNS_KEY_ID,
-        teamId: variables.APNS_TEAM_ID,
+      bundleId: variables.IOS_BUNDLE_ID,
+      providerOptions: {
+        token: {
+          key: Buffer.from(variables.APNS_KEY),
+          keyId: variables.APNS_KEY_ID,
+          teamId: variables.APNS_TEAM_ID,
+        },
+        production: !variables.APNS_USE_SANDBOX,
       },
-      production: !variables.APNS_USE_SANDBOX,
     },
-    iosBundleId: variables.IOS_BUNDLE_ID,
     storeLinks: { appStoreUrl: variables.APP_STORE_URL, playStoreUrl: variables.PLAY_STORE_URL },
   };
 }
 
+function isPrivateKey(text) {
+  try {
+    return createPrivateKey(text).asymmetricKeyType === 'ec';
+  } catch {
+    return false;
+  }
+}
+
 /** Trims each value, since a pasted secret often ends in a line break. An empty value is unset. */
 function parseEnvironment(schema, environment) {
-  const values = Object.keys(schema.shape).map((name) => [
+  const entries = Object.keys(schema.shape).map((name) => [
     name,
     environment[name]?.trim() || undefined,
   ]);
-  const result = schema.safeParse(Object.fromEntries(values));
+  const result = schema.safeParse(Object.fromEntries(entries));
   if (!result.success) {
     const problems = result.error.issues.map(({ path, message }) => `${path[0]}: ${message}`);
     throw new Error(`Invalid configuration. ${problems.join('; ')}`);

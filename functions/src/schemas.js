@@ -14,6 +14,8 @@ export const documentIdSchema = z
   .string()
   .regex(/^(?!__)[\w-]{1,128}$/, 'expected 1 to 128 letters, digits, "_" or "-"');
 
+export const userIdPayloadSchema = z.object({ userId: documentIdSchema });
+
 export function createTextSchema(minLength, maxLength) {
   return rawTextSchema.transform(normalizeText).pipe(z.string().min(minLength).max(maxLength));
 }

@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { onDocumentWritten } from 'firebase-functions/firestore';
 
-import { DEFAULT_RUNTIME_OPTIONS } from './callable.js';
+import { DEFAULT_RUNTIME_OPTIONS } from './runtimeOptions.js';
 
 /**
  * Defines a trigger that runs `handler(dependencies, userId)` when a write to

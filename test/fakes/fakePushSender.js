@@ -2,7 +2,7 @@ export function createFakePushSender() {
   const sentNotifications = [];
   return {
     sentNotifications,
-    async send(notification) {
+    async sendNotification(notification) {
       sentNotifications.push(notification);
       return { isTokenExpired: false };
     },

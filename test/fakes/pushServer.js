@@ -5,18 +5,32 @@ import { Agent } from 'node:https';
 import { json } from 'node:stream/consumers';
 import { connect } from 'node:tls';
 
-import apn from '@parse/node-apn';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getMessaging } from 'firebase-admin/messaging';
 import { generate } from 'selfsigned';
 
 const HOST = '127.0.0.1';
 
-/** Starts one TLS server for FCM and APNs, and returns both real SDK clients connected to it. */
+export function generateApnsKey() {
+  const { privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
+  return privateKey.export({ type: 'pkcs8', format: 'pem' });
+}
+
+/** Starts one TLS server for FCM and APNs, with the `senderOptions` that connect a PushSender to it. */
 export async function startPushServer() {
   const { private: key, cert } = await generate(null, { algorithm: 'sha256' });
-  const pushServer = { requests: [], reply: { status: 200, body: { name: 'message' } } };
+  const pushServer = {
+    requests: [],
+    reply: { status: 200, body: { name: 'message' } },
+    /** The HTTP/2 connections, which only the APNs client opens. */
+    sessions: [],
+    /** Requests on these connections get no reply. */
+    stalledSessions: [],
+  };
   const server = createSecureServer({ key, cert, allowHTTP1: true }, async (request, response) => {
+    if (pushServer.stalledSessions.includes(request.stream?.session)) {
+      return;
+    }
     pushServer.requests.push({
       url: request.url,
       headers: request.headers,
@@ -25,6 +39,7 @@ export async function startPushServer() {
     response.writeHead(pushServer.reply.status, { 'content-type': 'application/json' });
     response.end(JSON.stringify(pushServer.reply.body));
   }).listen(0, HOST);
+  server.on('session', (session) => pushServer.sessions.push(session));
   await once(server, 'listening');
   const { port } = server.address();
 
@@ -34,22 +49,22 @@ export async function startPushServer() {
   const credential = { getAccessToken: async () => ({ access_token: 'token', expires_in: 3600 }) };
   const app = initializeApp({ projectId: 'demo-push', credential, httpAgent }, randomUUID());
 
-  const signingKey = generateKeyPairSync('ec', { namedCurve: 'P-256' }).privateKey.export({
-    type: 'pkcs8',
-    format: 'pem',
-  });
-  const apnsProvider = new apn.Provider({
+  const providerOptions = {
     address: HOST,
     port,
     rejectUnauthorized: false,
-    token: { key: signingKey, keyId: 'KEY', teamId: 'TEAM' },
-  });
+    token: { key: generateApnsKey(), keyId: 'KEY', teamId: 'TEAM' },
+  };
 
   return Object.assign(pushServer, {
-    clients: { messaging: getMessaging(app), apnsProvider },
+    senderOptions: {
+      messaging: getMessaging(app),
+      apnsConfig: { bundleId: 'app.somewho', providerOptions },
+    },
     async close() {
-      await Promise.all([apnsProvider.shutdown(), deleteApp(app)]);
+      pushServer.sessions.forEach((session) => session.destroy());
       server.close();
+      await deleteApp(app);
     },
   });
 }

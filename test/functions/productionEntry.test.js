@@ -1,23 +1,20 @@
 import { execFile } from 'node:child_process';
-import { generateKeyPairSync } from 'node:crypto';
 import { cp, mkdir, mkdtemp, readFile, rm, symlink } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { promisify } from 'node:util';
+import { parseEnv, promisify } from 'node:util';
 
 import functionsPackage from '../../functions/package.json';
 import { readServerConfig, VARIABLE_NAMES } from '../../functions/src/config.js';
 import { createFunctions } from '../../functions/src/createFunctions.js';
+import { generateApnsKey } from '../fakes/pushServer.js';
 
 const ENVIRONMENT = {
   AI_API_KEY: 'key',
   AI_BASE_URL: 'http://127.0.0.1/v1',
   AI_EMBEDDING_MODEL: 'embedding',
   AI_RERANK_MODEL: 'rerank',
-  APNS_KEY: generateKeyPairSync('ec', { namedCurve: 'P-256' }).privateKey.export({
-    type: 'pkcs8',
-    format: 'pem',
-  }),
+  APNS_KEY: generateApnsKey(),
   APNS_KEY_ID: 'KEY',
   APNS_TEAM_ID: 'TEAM',
   DEPLOY_REGION: 'europe-west1',
@@ -91,6 +88,21 @@ test('fails at start-up with the name of a missing variable', async () => {
 
 test.each(Object.keys(ENVIRONMENT))('readServerConfig requires %s', (name) => {
   expect(() => readServerConfig({ ...ENVIRONMENT, [name]: ' ' })).toThrow(`${name}: is not set`);
+});
+
+test.each([
+  ['APNS_KEY', 'AuthKey_ABC123.p8'],
+  ['AI_BASE_URL', 'api.openai.com/v1'],
+  ['AI_SIMILARITY_FLOOR', '0,35'],
+  ['SIGN_IN_CODE_KEY', 'short'],
+])('readServerConfig names %s when it is %j', (name, value) => {
+  expect(() => readServerConfig({ ...ENVIRONMENT, [name]: value })).toThrow(`${name}: `);
+});
+
+test('functions/.env.example sets no empty value, which a deploy would accept', async () => {
+  const variables = parseEnv(await readFile('functions/.env.example', 'utf8'));
+
+  expect(Object.values(variables)).not.toContain('');
 });
 
 test('functions/.env.example lists every variable', async () => {

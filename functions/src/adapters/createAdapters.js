@@ -1,4 +1,3 @@
-import apn from '@parse/node-apn';
 import { getFirestore } from 'firebase-admin/firestore';
 import { getMessaging } from 'firebase-admin/messaging';
 
@@ -15,10 +14,6 @@ export function createAdapters(app, config) {
       firestore: getFirestore(app),
       functionsUrl: `https://${config.region}-${app.options.projectId}.cloudfunctions.net`,
     }),
-    pushSender: createPushSender({
-      messaging: getMessaging(app),
-      apnsProvider: new apn.Provider(config.apns),
-      iosBundleId: config.iosBundleId,
-    }),
+    pushSender: createPushSender({ messaging: getMessaging(app), apnsConfig: config.apns }),
   };
 }

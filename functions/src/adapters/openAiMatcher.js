@@ -9,6 +9,8 @@ import { EMBEDDING_DIMENSION } from '../../common/limits.js';
 import { buildRerankMessages, rankingSchema } from '../search/rerankPrompt.js';
 
 const RESPONSE_FORMAT = zodResponseFormat(rankingSchema, 'ranking');
+// OpenAI refuses an input of over 8,192 tokens, and a token is at least one byte.
+const MAX_EMBEDDING_INPUT_BYTES = 8000;
 
 // Some providers ignore the `dimensions` parameter, and some omit `index` where it is 0.
 const embeddingSchema = z.object({
@@ -30,7 +32,7 @@ export function createOpenAiMatcher(config) {
     async embedTexts(texts, { signal }) {
       const body = {
         model: embeddingModel,
-        input: texts,
+        input: texts.map(truncateEmbeddingInput),
         dimensions: EMBEDDING_DIMENSION,
         // Under its default, base64, the SDK silently misreads a provider that returns floats.
         encoding_format: 'float',
@@ -62,21 +64,31 @@ export function createOpenAiMatcher(config) {
       );
       const [{ message, finish_reason: finishReason }] = choices;
       if (message.refusal || finishReason !== 'stop') {
-        throw new Error(`completion was refused or incomplete: finish_reason is ${finishReason}`);
+        const code = message.refusal ? 'refusal' : finishReason;
+        throw Object.assign(new Error(`completion ended with "${code}"`), { code });
       }
       return JSON.parse(message.content);
     },
   };
 }
 
-/** Repeats `sendRequest` after each HTTP 429, until `signal` aborts. */
+function truncateEmbeddingInput(text) {
+  const { read } = new TextEncoder().encodeInto(text, new Uint8Array(MAX_EMBEDDING_INPUT_BYTES));
+  return text.slice(0, read);
+}
+
+// OpenAI also answers 429 for an exhausted balance or spending limit, which no retry fixes.
+function isRateLimited(error) {
+  return error.status === 429 && error.type !== 'insufficient_quota';
+}
+
+/** Repeats `sendRequest` after an HTTP 429, unless `signal` aborts first. */
 function retryRateLimited(sendRequest, signal) {
-  // OpenAI also answers 429 for an exhausted balance, which no retry fixes.
-  const isRateLimited = (error) => error.status === 429 && error.code !== 'insufficient_quota';
   return pRetry(sendRequest, {
     signal,
-    minTimeout: 250,
-    maxTimeout: 4000,
+    // A refused request counts against the quota too, so more retries would prolong an overload.
+    retries: 3,
+    minTimeout: 500,
     randomize: true,
     shouldRetry: ({ error }) => isRateLimited(error),
     async onFailedAttempt({ error }) {

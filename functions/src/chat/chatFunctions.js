@@ -4,7 +4,7 @@ import { MAX_MESSAGE_LENGTH } from '../../common/limits.js';
 import { createUserCallable } from '../callable.js';
 import { createTextSchema, documentIdSchema } from '../schemas.js';
 
-import { registerPushToken, unregisterPushToken } from './pushNotifications.js';
+import { registerPushToken, unregisterPushToken } from './pushTokens.js';
 import { sendMessage } from './sendMessage.js';
 
 // An APNs token becomes a segment of a request path.

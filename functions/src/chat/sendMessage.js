@@ -10,7 +10,7 @@ import { buildProfileCopy } from '../profiles/profileCopies.js';
 import { consumeRateLimitInTransaction, getRateLimitReference } from '../rateLimit.js';
 
 import { getConversationId } from './conversations.js';
-import { notifyRecipient } from './pushNotifications.js';
+import { notifyRecipient } from './notifyRecipient.js';
 
 const MAX_PREVIEW_LENGTH = 120;
 
@@ -21,10 +21,10 @@ export async function sendMessage(dependencies, senderId, { recipientId, clientI
   const messageId = createHashId(senderId, clientId);
   const message = { conversationId, messageId, senderId, recipientId, clientId, body };
 
-  const isNew = await firestore.runTransaction((transaction) =>
+  const isNewMessage = await firestore.runTransaction((transaction) =>
     storeMessage(firestore, transaction, message),
   );
-  if (isNew) {
+  if (isNewMessage) {
     await notifyRecipient(dependencies, recipientId, conversationId);
   }
   return { conversationId, messageId };

@@ -3,12 +3,10 @@ import { z } from 'zod';
 import { MAX_REPORT_NOTE_LENGTH } from '../../common/limits.js';
 import { REPORT_CATEGORIES } from '../../common/reports.js';
 import { createUserCallable } from '../callable.js';
-import { createTextSchema, documentIdSchema } from '../schemas.js';
+import { createTextSchema, documentIdSchema, userIdPayloadSchema } from '../schemas.js';
 
 import { blockUser, unblockUser } from './blocks.js';
 import { fileReport } from './fileReport.js';
-
-const userIdSchema = z.object({ userId: documentIdSchema });
 
 const reportSchema = z
   .object({
@@ -25,8 +23,14 @@ const reportSchema = z
 
 export function createModerationFunctions(dependencies) {
   return {
-    blockUser: createUserCallable(dependencies, { schema: userIdSchema, handler: blockUser }),
-    unblockUser: createUserCallable(dependencies, { schema: userIdSchema, handler: unblockUser }),
+    blockUser: createUserCallable(dependencies, {
+      schema: userIdPayloadSchema,
+      handler: blockUser,
+    }),
+    unblockUser: createUserCallable(dependencies, {
+      schema: userIdPayloadSchema,
+      handler: unblockUser,
+    }),
     fileReport: createUserCallable(dependencies, { schema: reportSchema, handler: fileReport }),
   };
 }

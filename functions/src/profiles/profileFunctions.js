@@ -2,8 +2,9 @@ import { onRequest } from 'firebase-functions/https';
 import { z } from 'zod';
 
 import { MAX_PHOTO_MEGABYTES } from '../../common/limits.js';
-import { createUserCallable, DEFAULT_RUNTIME_OPTIONS } from '../callable.js';
-import { documentIdSchema, emptyPayloadSchema } from '../schemas.js';
+import { createUserCallable } from '../callable.js';
+import { DEFAULT_RUNTIME_OPTIONS } from '../runtimeOptions.js';
+import { emptyPayloadSchema, userIdPayloadSchema } from '../schemas.js';
 import { createFieldTrigger } from '../trigger.js';
 
 import { getProfile } from './getProfile.js';
@@ -21,7 +22,7 @@ const imageSchema = z
 export function createProfileFunctions(dependencies) {
   return {
     getProfile: createUserCallable(dependencies, {
-      schema: z.object({ userId: documentIdSchema }),
+      schema: userIdPayloadSchema,
       handler: getProfile,
     }),
     uploadPhoto: createUserCallable(dependencies, {

@@ -8,7 +8,8 @@ import {
   ROOM_CODE_LENGTH,
 } from '../../common/limits.js';
 import { isValidRoomCode, normalizeRoomCode } from '../../common/roomCode.js';
-import { createUserCallable, DEFAULT_RUNTIME_OPTIONS } from '../callable.js';
+import { createUserCallable } from '../callable.js';
+import { DEFAULT_RUNTIME_OPTIONS } from '../runtimeOptions.js';
 import { createLineSchema, createTextSchema, documentIdSchema, rawTextSchema } from '../schemas.js';
 
 import { createRoom } from './createRoom.js';
@@ -17,7 +18,7 @@ import { serveInvitePage } from './invitePage.js';
 import { joinRoom } from './joinRoom.js';
 import { leaveRoom } from './leaveRoom.js';
 
-const roomIdSchema = z.object({ roomId: documentIdSchema });
+const roomIdPayloadSchema = z.object({ roomId: documentIdSchema });
 
 const codeSchema = rawTextSchema.transform(normalizeRoomCode).refine(isValidRoomCode, {
   message: `expected ${ROOM_CODE_LENGTH} letters or digits, or an invite link`,
@@ -39,10 +40,16 @@ export function createRoomFunctions(dependencies) {
       handler: joinRoom,
       requiresProfile: true,
     }),
-    leaveRoom: createUserCallable(dependencies, { schema: roomIdSchema, handler: leaveRoom }),
-    archiveRoom: createUserCallable(dependencies, { schema: roomIdSchema, handler: archiveRoom }),
+    leaveRoom: createUserCallable(dependencies, {
+      schema: roomIdPayloadSchema,
+      handler: leaveRoom,
+    }),
+    archiveRoom: createUserCallable(dependencies, {
+      schema: roomIdPayloadSchema,
+      handler: archiveRoom,
+    }),
     rotateRoomCode: createUserCallable(dependencies, {
-      schema: roomIdSchema,
+      schema: roomIdPayloadSchema,
       handler: rotateRoomCode,
     }),
     invite: onRequest(DEFAULT_RUNTIME_OPTIONS, (request, response) =>

@@ -7,7 +7,7 @@ import { createTextSchema, documentIdSchema } from '../schemas.js';
 import { deleteSearch, getSearchResults } from './searchHistory.js';
 import { searchPeople } from './searchPeople.js';
 
-const searchIdSchema = z.object({ searchId: documentIdSchema });
+const searchIdPayloadSchema = z.object({ searchId: documentIdSchema });
 
 export function createSearchFunctions(dependencies) {
   return {
@@ -18,14 +18,14 @@ export function createSearchFunctions(dependencies) {
       }),
       handler: searchPeople,
       requiresProfile: true,
-      runtimeOptions: { memory: '512MiB', timeoutSeconds: SEARCH_TIMEOUT_SECONDS, concurrency: 20 },
+      runtimeOptions: { timeoutSeconds: SEARCH_TIMEOUT_SECONDS, concurrency: 20 },
     }),
     getSearchResults: createUserCallable(dependencies, {
-      schema: searchIdSchema,
+      schema: searchIdPayloadSchema,
       handler: getSearchResults,
     }),
     deleteSearch: createUserCallable(dependencies, {
-      schema: searchIdSchema,
+      schema: searchIdPayloadSchema,
       handler: deleteSearch,
     }),
   };

@@ -23,11 +23,11 @@ const createMatcher = (variables) =>
 const embedTexts = (texts) => createMatcher().embedTexts(texts, {});
 const rankCandidates = (options = {}) => createMatcher().rankCandidates(RANK_REQUEST, options);
 
-function failNextCompletion(status, { headers = {}, code } = {}) {
+function failNextCompletion(status, { headers = {}, error = {} } = {}) {
   provider.handleCompletion = jest
     .fn(provider.handleCompletion)
     .mockImplementationOnce((body, response) =>
-      response.status(status).set(headers).json({ error: { code } }),
+      response.status(status).set(headers).json({ error }),
     );
 }
 
@@ -40,6 +40,16 @@ test('requests 768 floats with the configured key and model', async () => {
       body: { model: 'word-overlap', dimensions: 768, encoding_format: 'float' },
     },
   ]);
+});
+
+test.each([
+  ['5,500 ASCII characters', 'a'.repeat(5500), 'a'.repeat(5500)],
+  ['5,500 Amharic characters', 'ሰ'.repeat(5500), 'ሰ'.repeat(2666)],
+  ['2,500 emoji', `a${'🐝'.repeat(2500)}`, `a${'🐝'.repeat(1999)}`],
+])('sends at most 8,000 bytes of %s', async (_, text, expectedInput) => {
+  await embedTexts([text]);
+
+  expect(provider.requests[0].body.input).toEqual([expectedInput]);
 });
 
 test('returns vectors in input order when the reply is reversed', async () => {
@@ -62,15 +72,20 @@ test('returns the parsed ranking', async () => {
   expect(await rankCandidates()).toMatchObject({ people: [{ id: 1, score: 9 }] });
 });
 
-test('requests strict structured output that is not stored', async () => {
+test('requests strict structured output', async () => {
   await rankCandidates();
 
   expect(provider.requests[0].body).toMatchObject({
-    store: false,
     response_format: {
       json_schema: { strict: true, schema: { required: ['people'], additionalProperties: false } },
     },
   });
+});
+
+test('asks the provider not to store the completion', async () => {
+  await rankCandidates();
+
+  expect(provider.requests[0].body.store).toBe(false);
 });
 
 test('omits the store parameter when configured to', async () => {
@@ -80,19 +95,27 @@ test('omits the store parameter when configured to', async () => {
 });
 
 test.each([
-  ['truncated', { finish_reason: 'length' }],
-  ['refused', { message: { refusal: 'No' } }],
-])('rejects a %s completion', async (_, choiceFields) => {
+  ['truncated', { finish_reason: 'length' }, 'length'],
+  ['refused', { message: { refusal: 'No' } }, 'refusal'],
+])('rejects a %s completion', async (_, choiceFields, code) => {
   provider.handleCompletion = (body, response) =>
     response.json(buildCompletionReply('{"people":[]}', choiceFields));
 
-  await expect(rankCandidates()).rejects.toThrow('refused or incomplete');
+  await expect(rankCandidates()).rejects.toMatchObject({ code });
 });
 
 test('retries after HTTP 429', async () => {
   failNextCompletion(429);
 
   expect(await rankCandidates()).toHaveProperty('people');
+});
+
+test('rejects after three retries of HTTP 429', async () => {
+  provider.handleCompletion = (body, response) => response.status(429).json({ error: {} });
+
+  await expect(rankCandidates()).rejects.toMatchObject({ status: 429 });
+
+  expect(provider.requests).toHaveLength(4);
 });
 
 test('stops waiting for Retry-After at the caller’s deadline', async () => {
@@ -102,10 +125,11 @@ test('stops waiting for Retry-After at the caller’s deadline', async () => {
 });
 
 test.each([
-  [500, undefined],
-  [429, 'insufficient_quota'],
-])('does not retry HTTP %d with code %s', async (status, code) => {
-  failNextCompletion(status, { code });
+  [500, { type: 'server_error' }],
+  [429, { type: 'insufficient_quota', code: 'insufficient_quota' }],
+  [429, { type: 'insufficient_quota', code: 'credit_balance_exhausted' }],
+])('does not retry HTTP %d with %j', async (status, error) => {
+  failNextCompletion(status, { error });
 
   await expect(rankCandidates()).rejects.toMatchObject({ status });
 });

@@ -10,15 +10,16 @@ const FCM_UNREGISTERED = {
   },
 };
 let pushServer;
+let pushSender;
 
 beforeEach(async () => {
   pushServer = await startPushServer();
+  pushSender = createPushSender(pushServer.senderOptions);
 });
 afterEach(() => pushServer.close());
 
 function sendPush(platform) {
-  const pushSender = createPushSender({ ...pushServer.clients, iosBundleId: 'app.somewho' });
-  return pushSender.send({ token: 'abc123', platform, conversationId: 'chat' });
+  return pushSender.sendNotification({ token: 'abc123', platform, conversationId: 'chat' });
 }
 
 test('sends FCM the conversation id as JSON in data.body', async () => {
@@ -37,16 +38,35 @@ test('sends FCM the conversation id as JSON in data.body', async () => {
   ]);
 });
 
+test('tags an FCM message by conversation, for the foreground and the background', async () => {
+  await sendPush('android');
+
+  expect(pushServer.requests[0].body.message).toMatchObject({
+    data: { tag: 'chat' },
+    android: { notification: { tag: 'chat' } },
+  });
+});
+
 test('sends APNs the conversation id in the top-level body', async () => {
   await sendPush('ios');
 
-  expect(pushServer.requests).toMatchObject([
-    {
-      url: '/3/device/abc123',
-      headers: { 'apns-topic': 'app.somewho', 'apns-push-type': 'alert' },
-      body: { aps: { alert: ALERT }, body: { conversationId: 'chat' } },
-    },
-  ]);
+  expect(pushServer.requests.at(-1)).toMatchObject({
+    url: '/3/device/abc123',
+    headers: { 'apns-topic': 'app.somewho', 'apns-push-type': 'alert' },
+    body: { aps: { alert: ALERT }, body: { conversationId: 'chat' } },
+  });
+});
+
+test.each([
+  ['stops answering', (session) => pushServer.stalledSessions.push(session)],
+  ['is reset', (session) => session.destroy()],
+])('delivers over a new APNs connection when the open one %s', async (_, breakSession) => {
+  await sendPush('ios');
+  breakSession(pushServer.sessions.at(-1));
+
+  await pushSender.sendNotification({ token: 'def456', platform: 'ios', conversationId: 'chat' });
+
+  expect(pushServer.requests.at(-1).url).toBe('/3/device/def456');
 });
 
 test.each([

@@ -45,7 +45,7 @@ test.each([
 });
 
 test('deletes an expired token', async () => {
-  server.pushSender.send = async () => ({ isTokenExpired: true });
+  server.pushSender.sendNotification = async () => ({ isTokenExpired: true });
 
   await sendMessage(server, sender, recipient);
 
@@ -55,8 +55,8 @@ test('deletes an expired token', async () => {
 test.each([
   ['fails', rejectRequest],
   ['hangs', hangRequest],
-])('completes the send when the push %s', async (_, send) => {
-  server.pushSender.send = send;
+])('completes the send when the push %s', async (_, sendNotification) => {
+  server.pushSender.sendNotification = sendNotification;
 
   expect(await sendMessage(server, sender, recipient)).toHaveProperty('messageId');
 });
