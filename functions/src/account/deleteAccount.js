@@ -16,7 +16,7 @@ export async function deleteAccount(dependencies, userId) {
 
   await userReference.update({ status: 'deleting' });
   await firestore.collection('profiles').doc(userId).delete();
-  await deleteOwnedDocuments(firestore, userId);
+  await deleteRelatedDocuments(firestore, userId);
   await leaveAllRooms(dependencies, userId);
   await clearConversations(firestore, userId);
   await anonymizeReports(firestore, userId);
@@ -26,8 +26,8 @@ export async function deleteAccount(dependencies, userId) {
   await userReference.delete();
 }
 
-async function deleteOwnedDocuments(firestore, userId) {
-  const queries = [
+function deleteRelatedDocuments(firestore, userId) {
+  return deleteQueryResults(
     firestore.collection('sentence_embeddings').where('user_id', '==', userId),
     firestore.collection('searches').where('user_id', '==', userId),
     firestore.collectionGroup('results').where('user_id', '==', userId),
@@ -36,8 +36,7 @@ async function deleteOwnedDocuments(firestore, userId) {
     firestore.collection('blocks').where('blocked_id', '==', userId),
     firestore.collection('read_markers').where('user_id', '==', userId),
     firestore.collection('push_tokens').where('user_id', '==', userId),
-  ];
-  await Promise.all(queries.map(deleteQueryResults));
+  );
 }
 
 async function leaveAllRooms(dependencies, userId) {
