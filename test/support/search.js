@@ -1,4 +1,4 @@
-import { handleProfileSave } from '../../functions/src/indexing/indexingFunctions.js';
+import { handleProfileSave } from '../../functions/src/indexing/indexProfile.js';
 
 import { createUser } from './users.js';
 

@@ -6,7 +6,7 @@ export function getSentenceReferences(profileSnapshot) {
 
 /**
  * Reads the profile and the fields that vector queries filter on. Every sentence embedding carries
- * a copy of those fields, so that excluded people take none of a query's neighbours.
+ * a copy of those fields, so that excluded people do not count towards a query's limit.
  */
 export async function readIndexFilters(firestore, transaction, userId) {
   const [userSnapshot, profileSnapshot] = await transaction.getAll(
@@ -29,9 +29,12 @@ export async function syncIndexFilters({ firestore }, userId) {
     if (sentenceReferences.length === 0) {
       return;
     }
-    // The copies are always written together, so one stands for all.
-    const copy = (await transaction.get(sentenceReferences[0])).data();
-    if (copy.is_active !== filters.is_active || copy.find_me !== filters.find_me) {
+    // The copies are always written together, so reading the first is enough.
+    const storedFilters = (await transaction.get(sentenceReferences[0])).data();
+    if (
+      storedFilters.is_active !== filters.is_active ||
+      storedFilters.find_me !== filters.find_me
+    ) {
       for (const reference of [profileSnapshot.ref, ...sentenceReferences]) {
         transaction.update(reference, filters);
       }

@@ -6,13 +6,19 @@ import { logFailure } from '../logFailure.js';
 import { consumeRateLimit } from '../rateLimit.js';
 import { runWithTimeout } from '../runWithTimeout.js';
 
+import { syncIndexFilters } from './indexFilters.js';
 import { clearIndex, markIndexFailed, writeIndex } from './indexWrites.js';
 import { splitSentences } from './sentences.js';
 
 const EMBEDDING_TIMEOUT_MS = 20_000;
 const RETRY_OPTIONS = { retries: 3, minTimeout: 1000, factor: 2 };
 
-export async function indexPendingProfile(dependencies, userId) {
+export async function handleProfileSave(dependencies, userId) {
+  await syncIndexFilters(dependencies, userId);
+  await indexPendingProfile(dependencies, userId);
+}
+
+async function indexPendingProfile(dependencies, userId) {
   const { firestore } = dependencies;
   const snapshot = await firestore.collection('profiles').doc(userId).get();
   if (snapshot.get('index_state') !== 'pending') {
@@ -44,11 +50,11 @@ export function indexProfile({ firestore, matcher }, profile) {
   }));
 
   return pRetry(async () => {
-    const stored = await firestore.collection('profiles').doc(profile.userId).get();
-    const storedIds = new Set(stored.get('sentence_ids'));
+    const snapshot = await firestore.collection('profiles').doc(profile.userId).get();
+    const storedIds = new Set(snapshot.get('sentence_ids'));
     const hasCurrentEmbedding =
-      stored.get('indexed_text') === indexedText &&
-      stored.get('embedding_model') === embeddingModel;
+      snapshot.get('indexed_text') === indexedText &&
+      snapshot.get('embedding_model') === embeddingModel;
     const vectorsByText = await embedTexts(matcher, [
       ...(hasCurrentEmbedding ? [] : [indexedText]),
       ...sentences.filter(({ id }) => !storedIds.has(id)).map(({ text }) => text),

@@ -23,12 +23,12 @@ export function writeIndex(firestore, profile, { embeddingModel, sentences, vect
   return runIfTextIsCurrent(firestore, profile, (transaction, { profileSnapshot, filters }) => {
     const sentenceIds = sentences.map(({ id }) => id);
     const storedIds = profileSnapshot.get('sentence_ids') ?? [];
-    const hasCurrentEmbedding =
+    const reusesStoredEmbedding =
       profileSnapshot.get('indexed_text') === indexedText && !vectorsByText.has(indexedText);
 
     transaction.update(profileSnapshot.ref, {
       ...filters,
-      ...(hasCurrentEmbedding ? {} : buildEmbeddingFields(indexedText)),
+      ...(reusesStoredEmbedding ? {} : buildEmbeddingFields(indexedText)),
       indexed_text: indexedText,
       // A map, because the emulator answers an equality filter far faster than array-contains.
       keywords: Object.fromEntries(extractKeywords(indexedText).map((word) => [word, true])),

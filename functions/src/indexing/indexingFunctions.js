@@ -1,7 +1,7 @@
 import { createFieldTrigger } from '../trigger.js';
 
 import { syncIndexFilters } from './indexFilters.js';
-import { indexPendingProfile } from './indexProfile.js';
+import { handleProfileSave } from './indexProfile.js';
 
 export function createIndexingFunctions(dependencies) {
   return {
@@ -10,7 +10,7 @@ export function createIndexingFunctions(dependencies) {
       // The rules require a new updated_at on every client write.
       fields: ['updated_at'],
       handler: handleProfileSave,
-      runtimeOptions: { memory: '512MiB', timeoutSeconds: 120, concurrency: 20 },
+      runtimeOptions: { timeoutSeconds: 120, concurrency: 20 },
     }),
     onUserStatusChanged: createFieldTrigger(dependencies, {
       collectionName: 'users',
@@ -18,9 +18,4 @@ export function createIndexingFunctions(dependencies) {
       handler: syncIndexFilters,
     }),
   };
-}
-
-export async function handleProfileSave(dependencies, userId) {
-  await syncIndexFilters(dependencies, userId);
-  await indexPendingProfile(dependencies, userId);
 }

@@ -1,6 +1,6 @@
 const MAX_KEYWORD_LENGTH = 64;
 
-// Only a saving of queries: a frequent word of any language is also ignored by its hit count.
+// An optimization that saves queries. Retrieval ignores a frequent word of any language anyway.
 const STOP_WORDS = new Set(
   `a about all also am an and any anybody anyone are as at be been but by can could d did do does
   for from had has have he her him his how i if in into is it its ll looking m me my need no not of

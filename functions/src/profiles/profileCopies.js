@@ -20,14 +20,18 @@ export async function syncProfileCopies({ firestore }, userId) {
 
   // The transaction keeps a copy from being written back after account deletion removed it.
   await firestore.runTransaction(async (transaction) => {
-    const [profile, ...holders] = await transaction.getAll(
+    const [profile, ...snapshots] = await transaction.getAll(
       firestore.collection('profiles').doc(userId),
       ...references,
     );
-    for (const holder of holders.filter(({ exists }) => exists && profile.exists)) {
-      const field = fieldsByCollection[holder.ref.parent.id];
-      if (!isDeepStrictEqual(holder.get(field), buildProfileCopy(profile))) {
-        transaction.update(holder.ref, field, buildProfileCopy(profile));
+    if (!profile.exists) {
+      return;
+    }
+    const profileCopy = buildProfileCopy(profile);
+    for (const snapshot of snapshots) {
+      const field = fieldsByCollection[snapshot.ref.parent.id];
+      if (snapshot.exists && !isDeepStrictEqual(snapshot.get(field), profileCopy)) {
+        transaction.update(snapshot.ref, field, profileCopy);
       }
     }
   });

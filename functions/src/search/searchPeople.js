@@ -32,6 +32,6 @@ export async function searchPeople(dependencies, userId, { query, roomId }) {
     });
   }
 
-  const saved = await saveSearch(firestore, userId, { query, roomId, isFallback, matches });
-  return { searchId: saved.searchId, isFallback, results: saved.matches.map(formatResult) };
+  const search = await saveSearch(firestore, userId, { query, roomId, isFallback, matches });
+  return { searchId: search.searchId, isFallback, results: search.matches.map(formatResult) };
 }

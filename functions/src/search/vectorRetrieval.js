@@ -4,28 +4,25 @@ import { MAX_CANDIDATE_COUNT } from '../../common/limits.js';
 import { logFailure } from '../logFailure.js';
 
 import { querySearchableProfiles, querySearchableSentences } from './searchableQueries.js';
+import { rankBySimilarity } from './similarityRanking.js';
 
 const FIRESTORE_NEIGHBOR_LIMIT = 1000;
 const SENTENCE_NEIGHBOR_COUNT = 250;
 const SENTENCE_NEIGHBORS_PER_EXCLUDED_USER = 10;
 const DEFAULT_SENTENCE_TIMEOUT_MS = 5000;
 
-/**
- * Returns the users with a vector above the similarity floor, the most similar first. A user's
- * similarity is that of their best vector, averaged over the query's sentences.
- */
+/** Returns the users with a vector above the similarity floor, the most similar first. */
 export async function findSimilarUserIds(dependencies, queryVectors, pool) {
-  const similarityMaps = await Promise.all(
+  const neighborLists = await Promise.all(
     queryVectors.map(async (queryVector) => {
-      const neighborLists = await Promise.all([
+      const [profileNeighbors, sentenceNeighbors] = await Promise.all([
         findNearestProfiles(dependencies, queryVector, pool),
         findNearestSentences(dependencies, queryVector, pool),
       ]);
-      return keepBestSimilarities(neighborLists.flat());
+      return [...profileNeighbors, ...sentenceNeighbors];
     }),
   );
-  const means = averageSimilarities(similarityMaps, dependencies.matcher.similarityFloor);
-  return [...means.keys()].sort((first, second) => means.get(second) - means.get(first));
+  return rankBySimilarity(neighborLists, dependencies.matcher.similarityFloor);
 }
 
 /** Returns `{ userId, similarity }` for the nearest profile vectors, the nearest first. */
@@ -42,41 +39,17 @@ async function findNearestSentences(dependencies, queryVector, { roomId, exclude
   const { firestore, matcher, sentenceTimeoutMs = DEFAULT_SENTENCE_TIMEOUT_MS } = dependencies;
   const neighborCount =
     SENTENCE_NEIGHBOR_COUNT + SENTENCE_NEIGHBORS_PER_EXCLUDED_USER * excludedUserIds.size;
-  const scan = findNeighbors(querySearchableSentences(firestore), matcher, {
+  const neighborsPromise = findNeighbors(querySearchableSentences(firestore), matcher, {
     queryVector,
     roomId,
     neighborCount,
   });
   try {
-    return await pTimeout(scan, { milliseconds: sentenceTimeoutMs });
+    return await pTimeout(neighborsPromise, { milliseconds: sentenceTimeoutMs });
   } catch (error) {
     logFailure('sentence index query', error);
     return [];
   }
-}
-
-function keepBestSimilarities(neighbors) {
-  const similarities = new Map();
-  for (const { userId, similarity } of neighbors) {
-    similarities.set(userId, Math.max(similarity, similarities.get(userId) ?? 0));
-  }
-  return similarities;
-}
-
-/** A user that a scan did not return is taken to be midway between its lowest hit and the floor. */
-function averageSimilarities(similarityMaps, similarityFloor) {
-  const userIds = new Set(similarityMaps.flatMap((similarities) => [...similarities.keys()]));
-  const means = new Map();
-  for (const similarities of similarityMaps) {
-    const lowestSimilarity =
-      similarities.size > 0 ? Math.min(...similarities.values()) : similarityFloor;
-    const estimate = (similarityFloor + lowestSimilarity) / 2;
-    for (const userId of userIds) {
-      const similarity = similarities.get(userId) ?? estimate;
-      means.set(userId, (means.get(userId) ?? 0) + similarity / similarityMaps.length);
-    }
-  }
-  return means;
 }
 
 async function findNeighbors(baseQuery, matcher, { queryVector, roomId, neighborCount }) {

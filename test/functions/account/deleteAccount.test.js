@@ -1,4 +1,4 @@
-import { handleProfileSave } from '../../../functions/src/indexing/indexingFunctions.js';
+import { handleProfileSave } from '../../../functions/src/indexing/indexProfile.js';
 import { findDocumentsContaining } from '../../support/database.js';
 import { rejectRequest, runDuringNextCall } from '../../support/faults.js';
 import { PNG_BASE64 } from '../../support/images.js';

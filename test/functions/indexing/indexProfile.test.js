@@ -1,4 +1,4 @@
-import { handleProfileSave } from '../../../functions/src/indexing/indexingFunctions.js';
+import { handleProfileSave } from '../../../functions/src/indexing/indexProfile.js';
 import { reindexProfiles } from '../../../functions/src/indexing/reindexProfiles.js';
 import { rejectRequest, runDuringNextCall } from '../../support/faults.js';
 import { fillRateLimit } from '../../support/rateLimits.js';
