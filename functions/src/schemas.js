@@ -17,9 +17,16 @@ export const documentIdSchema = z
 export const userIdPayloadSchema = z.object({ userId: documentIdSchema });
 
 export function createTextSchema(minLength, maxLength) {
-  return rawTextSchema.transform(normalizeText).pipe(z.string().min(minLength).max(maxLength));
+  return rawTextSchema.transform(normalizeText).pipe(createLengthSchema(minLength, maxLength));
 }
 
 export function createLineSchema(minLength, maxLength) {
-  return rawTextSchema.transform(normalizeLine).pipe(z.string().min(minLength).max(maxLength));
+  return rawTextSchema.transform(normalizeLine).pipe(createLengthSchema(minLength, maxLength));
+}
+
+// zod's min() and max() count code points, whereas the app and the rules count UTF-16 code units.
+function createLengthSchema(minLength, maxLength) {
+  return z.string().refine(({ length }) => length >= minLength && length <= maxLength, {
+    message: `expected ${minLength} to ${maxLength} UTF-16 code units`,
+  });
 }
