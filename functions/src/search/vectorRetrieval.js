@@ -27,9 +27,8 @@ export async function findSimilarUserIds(dependencies, queryVectors, pool) {
 
 /** Returns `{ userId, similarity }` for the nearest profile vectors, the nearest first. */
 export function findNearestProfiles({ firestore, matcher }, queryVector, pool) {
-  return findNeighbors(querySearchableProfiles(firestore), matcher, {
+  return findNeighbors(querySearchableProfiles(firestore, pool.roomId), matcher, {
     queryVector,
-    roomId: pool.roomId,
     neighborCount: MAX_CANDIDATE_COUNT + pool.excludedUserIds.size,
   });
 }
@@ -39,9 +38,8 @@ async function findNearestSentences(dependencies, queryVector, { roomId, exclude
   const { firestore, matcher, sentenceTimeoutMs = DEFAULT_SENTENCE_TIMEOUT_MS } = dependencies;
   const neighborCount =
     SENTENCE_NEIGHBOR_COUNT + SENTENCE_NEIGHBORS_PER_EXCLUDED_USER * excludedUserIds.size;
-  const neighborsPromise = findNeighbors(querySearchableSentences(firestore), matcher, {
+  const neighborsPromise = findNeighbors(querySearchableSentences(firestore, roomId), matcher, {
     queryVector,
-    roomId,
     neighborCount,
   });
   try {
@@ -52,11 +50,10 @@ async function findNearestSentences(dependencies, queryVector, { roomId, exclude
   }
 }
 
-async function findNeighbors(baseQuery, matcher, { queryVector, roomId, neighborCount }) {
-  // Vectors from two models do not compare.
-  const modelQuery = baseQuery.where('embedding_model', '==', matcher.embeddingModel);
-  const scopedQuery = roomId ? modelQuery.where('room_ids', 'array-contains', roomId) : modelQuery;
-  const { docs } = await scopedQuery
+async function findNeighbors(baseQuery, matcher, { queryVector, neighborCount }) {
+  const { docs } = await baseQuery
+    // Vectors from two models do not compare.
+    .where('embedding_model', '==', matcher.embeddingModel)
     .select('user_id', 'distance')
     .findNearest({
       vectorField: 'embedding',

@@ -163,6 +163,20 @@ test.each([
   expect(await retrieveIds({ query })).toEqual([person.id]);
 });
 
+test('finds a room member by a word that is common only outside the room', async () => {
+  const promptAnswers = [`Lisbon ${FILLER}`, 'Bees.', ''];
+  const [member] = await createIndexedUsers(server, 11, { promptAnswers });
+  const { roomId } = await createRoom(server, searcher, { members: [member] });
+
+  expect(await retrieveIds({ roomId })).toEqual([member.id]);
+});
+
+test('ignores a word that over 10 profiles contain', async () => {
+  await createIndexedUsers(server, 11, { promptAnswers: [`Lisbon ${FILLER}`, 'Bees.', ''] });
+
+  expect(await retrieveIds()).toEqual([]);
+});
+
 test('ranks a person who matches both query sentences above one who matches one', async () => {
   const partialMatch = await createIndexedUser(server, {
     promptAnswers: ['Keeps bees.', 'Chess.', ''],
