@@ -1,31 +1,18 @@
-import { useEffect } from 'react';
-import {
-  Keyboard,
-  Modal,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { useState } from 'react';
+import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { scheduleOnRN } from 'react-native-worklets';
 
-import { MOTION_MS, RADII, SPACING } from '../../theme/tokens';
+import { RADII, SPACING } from '../../theme/tokens';
 import { createStyles } from '../../theme/useTheme';
 
+import { DiscardPrompt } from './DiscardPrompt';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useSheetAnimation } from './useSheetAnimation';
 
-const SLIDE_TIMING = { duration: MOTION_MS, easing: Easing.out(Easing.cubic) };
 const DISMISS_DISTANCE = 80;
 
 /**
@@ -35,35 +22,41 @@ const DISMISS_DISTANCE = 80;
 export function Sheet({ title, hasUnsavedInput = false, onClose, footer, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
-  const offset = useSharedValue(height);
-  const slide = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
-  const fade = useAnimatedStyle(() => ({ opacity: 1 - offset.get() / height }));
+  const { sheetStyle, backdropStyle, setOffset, animateIn, animateOut } =
+    useSheetAnimation(onClose);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
-  useEffect(() => {
-    offset.set(withTiming(0, SLIDE_TIMING));
-  }, [offset]);
-
-  function dismissSheet() {
-    offset.set(withTiming(height, SLIDE_TIMING, () => scheduleOnRN(onClose)));
+  function requestClose() {
+    if (hasUnsavedInput) {
+      Keyboard.dismiss();
+      animateIn();
+      setIsConfirmingDiscard(true);
+    } else {
+      animateOut();
+    }
   }
 
-  const drag = Gesture.Pan()
+  const dragGesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetY(10)
-    .onUpdate(({ translationY }) => offset.set(Math.max(translationY, 0)))
-    .onEnd(({ translationY }) =>
-      translationY > DISMISS_DISTANCE ? dismissSheet() : offset.set(withTiming(0, SLIDE_TIMING)),
+    .onUpdate(({ translationY }) => setOffset(translationY))
+    .onEnd(({ translationY }) => (translationY > DISMISS_DISTANCE ? requestClose() : animateIn()));
+
+  const footerContent =
+    hasUnsavedInput && isConfirmingDiscard ? (
+      <DiscardPrompt onDiscard={animateOut} onCancel={() => setIsConfirmingDiscard(false)} />
+    ) : (
+      footer
     );
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={dismissSheet}>
+    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={requestClose}>
       <GestureHandlerRootView style={styles.root}>
-        <Animated.View style={[StyleSheet.absoluteFill, fade]}>
+        <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
           <Pressable
             accessible={false}
             tabIndex={-1}
-            onPress={hasUnsavedInput ? Keyboard.dismiss : dismissSheet}
+            onPress={requestClose}
             style={styles.backdrop}
           />
         </Animated.View>
@@ -72,16 +65,16 @@ export function Sheet({ title, hasUnsavedInput = false, onClose, footer, childre
           keyboardVerticalOffset={-insets.bottom}
           style={[styles.container, { paddingTop: insets.top + SPACING.gap }]}>
           <Animated.View
-            onAccessibilityEscape={dismissSheet}
-            style={[styles.sheet, { paddingBottom: insets.bottom + 8 }, slide]}>
-            <GestureDetector gesture={drag}>
+            onAccessibilityEscape={requestClose}
+            style={[styles.sheet, { paddingBottom: insets.bottom + 8 }, sheetStyle]}>
+            <GestureDetector gesture={dragGesture}>
               <View collapsable={false}>
                 <View style={styles.handle} />
                 <View style={styles.header}>
                   <Text variant="title" numberOfLines={3} style={styles.title}>
                     {title}
                   </Text>
-                  <IconButton label="Close" icon="close" onPress={dismissSheet} />
+                  <IconButton label="Close" icon="close" onPress={requestClose} />
                 </View>
               </View>
             </GestureDetector>
@@ -91,7 +84,7 @@ export function Sheet({ title, hasUnsavedInput = false, onClose, footer, childre
               contentContainerStyle={styles.content}>
               {children}
             </ScrollView>
-            {footer && <View style={styles.footer}>{footer}</View>}
+            {footerContent && <View style={styles.footer}>{footerContent}</View>}
           </Animated.View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
