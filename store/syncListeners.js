@@ -1,6 +1,4 @@
-import { isAnyOf } from '@reduxjs/toolkit';
-
-import { connectionChanged, foregroundChanged, selectIsForeground } from './deviceSlice';
+import { selectIsForeground, selectIsOnline } from './deviceSlice';
 import { selectInboxList, watchInbox } from './inboxSlice';
 import {
   selectNotificationSettings,
@@ -11,16 +9,16 @@ import { messageSent } from './outboxSlice';
 import { refreshLastResults } from './searchSlice';
 import { selectSessionStatus } from './sessionSlice';
 
-const isDeviceChange = isAnyOf(connectionChanged, foregroundChanged);
-const isActive = (state) => selectSessionStatus(state) === 'active';
+const selectIsInUse = (state) =>
+  selectSessionStatus(state) === 'active' && selectIsForeground(state);
 
 /** Keeps the device's push token and stored copies synchronized with the server. */
 export function addSyncListeners(startListening) {
   startListening({
-    predicate: (action, state, previousState) =>
-      isActive(state) &&
-      selectIsForeground(state) &&
-      (isDeviceChange(action) || !isActive(previousState)),
+    predicate(action, state, previousState) {
+      const hasReconnected = selectIsOnline(state) && !selectIsOnline(previousState);
+      return selectIsInUse(state) && (hasReconnected || !selectIsInUse(previousState));
+    },
     effect: (action, { dispatch }) =>
       Promise.all([dispatch(syncPushToken()), dispatch(refreshLastResults())]),
   });

@@ -47,10 +47,10 @@ test('retries a failed search', async () => {
 test('shows only the second search when the first returns later', async () => {
   const otherDesigner = await createDesigner({ displayName: 'Tomás' });
   let releaseFirstRequest;
-  const release = new Promise((resolve) => {
+  const releasePromise = new Promise((resolve) => {
     releaseFirstRequest = resolve;
   });
-  interceptNextCall('search', (sendRequest) => release.then(sendRequest));
+  interceptNextCall('search', (sendRequest) => releasePromise.then(sendRequest));
   await searchFor(designer.query);
   await pressControl('Back');
 
@@ -119,6 +119,7 @@ describe('after a search', () => {
     expect(phone.readStorage()).toContain(designer.id);
     await backend.call('deleteAccount', designer);
 
+    phone.emitEvent('foreground', false);
     phone.emitEvent('foreground', true);
 
     await waitFor(() => expect(phone.readStorage()).not.toContain(designer.id));
