@@ -22,7 +22,11 @@ export const outboxSlice = createSlice({
   initialState: { messages: [], drafts: {} },
   reducers: {
     messageDraftChanged(state, { payload: { conversationId, text } }) {
-      state.drafts[conversationId] = text;
+      if (text === '') {
+        delete state.drafts[conversationId];
+      } else {
+        state.drafts[conversationId] = text;
+      }
     },
     messageQueued: {
       prepare: ({ conversationId, recipient, text }) => ({

@@ -54,8 +54,17 @@ async function runSendQueue({ condition, dispatch, getState, pause, signal }) {
       await condition(isRetryTrigger, retryDelayMs);
       retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
     } else {
-      dispatch(failure ? messageRefused({ ...message, failure }) : messageSent(message));
+      dispatch(buildOutcomeAction(message, failure));
       retryDelayMs = FIRST_RETRY_DELAY_MS;
     }
   }
+}
+
+function buildOutcomeAction(message, failure) {
+  if (!failure) {
+    return messageSent(message);
+  }
+  // The failure stays on screen, where a relative delay would become outdated.
+  const retryAt = failure.retryAfterSeconds && Date.now() + failure.retryAfterSeconds * 1000;
+  return messageRefused({ ...message, failure: { ...failure, retryAt } });
 }

@@ -1,3 +1,6 @@
+import { useDispatch } from 'react-redux';
+
+import { messageDiscarded } from '../../store/outboxSlice';
 import { copyText } from '../../utils/clipboard';
 import { MenuSheet } from '../common/MenuSheet';
 import { BlockSheet } from '../moderation/BlockSheet';
@@ -5,6 +8,7 @@ import { ReportSheet } from '../moderation/ReportSheet';
 
 /** Renders the sheet that `sheet.name` names. `onChange` receives the next sheet, or null. */
 export function ChatSheet({ sheet, conversationId, person, onChange }) {
+  const dispatch = useDispatch();
   const closeSheet = () => onChange(null);
   const buildReportItem = (target) => ({
     label: 'Report',
@@ -19,11 +23,17 @@ export function ChatSheet({ sheet, conversationId, person, onChange }) {
     return <ReportSheet target={sheet.target} author={person} onClose={closeSheet} />;
   }
   if (sheet.name === 'messageMenu') {
-    const { body, messageId } = sheet.message;
+    const { body, messageId, state } = sheet.message;
     const items = [
       { label: 'Copy', icon: 'copy-outline', onPress: () => copyText(body) },
       // An unsent message has no id on the server.
       messageId && buildReportItem({ targetType: 'message', targetId: messageId, conversationId }),
+      state === 'pending' && {
+        label: 'Stop sending',
+        icon: 'trash-outline',
+        color: 'danger',
+        onPress: () => dispatch(messageDiscarded(sheet.message)),
+      },
     ];
     return <MenuSheet title="This message" items={items} onClose={closeSheet} />;
   }

@@ -14,7 +14,7 @@ export function MessageStatus({ message }) {
   if (message.state === 'failed') {
     return (
       <>
-        <ErrorText message={`Not sent. ${describeCause(message.failure)}`} />
+        <ErrorText message={describeRefusal(message.failure)} />
         <View style={styles.row}>
           <Button
             label="Discard"
@@ -42,6 +42,11 @@ export function MessageStatus({ message }) {
       </Text>
     </View>
   );
+}
+
+function describeRefusal(failure) {
+  const text = `Not sent. ${describeCause(failure)}`;
+  return failure.retryAt ? `${text} Try again after ${formatTime(failure.retryAt)}.` : text;
 }
 
 const styles = StyleSheet.create({

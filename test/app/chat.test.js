@@ -14,7 +14,7 @@ import {
   sendText,
 } from '../support/phone/actions';
 import { createConversation, createDesigner, readMessageBodies } from '../support/phone/people';
-import { backend, interceptNextCall, startAppAs } from '../support/phone/phone';
+import { backend, fillRateLimit, interceptNextCall, startAppAs } from '../support/phone/phone';
 import { addMessageHistory, sendMessage } from '../support/scenarios';
 
 jest.mock('expo-clipboard');
@@ -74,6 +74,27 @@ test('keeps a message pending and retries on Wi-Fi without internet', async () =
   await expectStoredMessages(['Hello', 'Retried']);
 });
 
+test('does not send a pending message after "Stop sending"', async () => {
+  await phone.setOnline(false);
+  await sendText('Mistake');
+  fireEvent(await findControl('You wrote: Mistake'), 'longPress');
+
+  await pressControl('Stop sending');
+  await expectNoText('Mistake');
+  await phone.setOnline(true);
+  await sendText('Next');
+
+  await expectStoredMessages(['Hello', 'Next']);
+});
+
+test('says when to retry a message past the hourly limit', async () => {
+  await fillRateLimit(backend, 'message', ben.id);
+
+  await sendText('One more');
+
+  await expectText(/^Not sent\. You can send 60 messages an hour\. Try again after \d+.\d\d/);
+});
+
 describe('a refused message', () => {
   beforeEach(async () => {
     await setRecipientStatus('suspended');
@@ -82,7 +103,7 @@ describe('a refused message', () => {
     await setRecipientStatus('active');
   });
 
-  test('does not hold up the next one', async () => {
+  test('does not block the next one', async () => {
     await sendText('Next');
 
     await expectStoredMessages(['Hello', 'Next']);
@@ -117,14 +138,25 @@ test('does not send 2,001 characters, and says why', async () => {
   expect(await findControl('Send')).toBeDisabled();
 });
 
-test('renders no message row again for a keystroke', async () => {
-  const composer = await findControl('Your message');
-  // The only row starts a day, so each of its renders formats that day.
-  const formatDay = jest.spyOn(format, 'formatDay');
+// The oldest row starts a day, so each of its renders calls formatDay.
+describe('the render count of a message row', () => {
+  const spyOnRenders = () => jest.spyOn(format, 'formatDay').mockClear();
 
-  fireEvent.changeText(composer, 'a');
+  test('rises when a message arrives', async () => {
+    const formatDay = spyOnRenders();
 
-  expect(formatDay).not.toHaveBeenCalled();
+    await sendMessage(backend, ana, ben, 'Again');
+
+    await waitFor(() => expect(formatDay).toHaveBeenCalled());
+  });
+
+  test('does not rise with a keystroke', () => {
+    const formatDay = spyOnRenders();
+
+    fireEvent.changeText(screen.getByLabelText('Your message'), 'a');
+
+    expect(formatDay).not.toHaveBeenCalled();
+  });
 });
 
 test('loads older messages at the end of the list', async () => {
@@ -145,11 +177,19 @@ test('copies a message through its accessibility action', async () => {
   await waitFor(() => expect(setStringAsync).toHaveBeenCalledWith('Hello'));
 });
 
-test('keeps the history and disables the composer for a blocked person', async () => {
-  await backend.call('blockUser', ana, { userId: ben.id });
+describe('after the other person blocks the user', () => {
+  beforeEach(async () => {
+    await backend.call('blockUser', ana, { userId: ben.id });
+    await expectText('You can’t send messages in this conversation.');
+  });
 
-  await expectText('You can’t send messages in this conversation.');
-  expect(getShownMessages()).toEqual(['Hello']);
+  test('removes the composer', () => {
+    expect(screen.queryByLabelText('Your message')).not.toBeOnTheScreen();
+  });
+
+  test('keeps the history', () => {
+    expect(getShownMessages()).toEqual(['Hello']);
+  });
 });
 
 test('leaves a message that arrives in the background unread', async () => {

@@ -42,6 +42,10 @@ export async function captureChat({ openApp, backend }) {
   await app.pressControl('Report');
   await app.pressControl('Spam');
   await app.captureState('report-form', 'Report this message');
+  await app.fillField('Note (optional)', 'Sent the same advert three times.');
+  await app.pressControl('Close');
+  await app.captureState('report-discard', 'Discard what you wrote?');
+  await app.pressControl('Keep editing');
   await app.runWithFailedRequests(/fileReport/, async () => {
     await app.pressControl('Submit report');
     await app.captureState('report-failed', 'couldn’t reach');
@@ -56,6 +60,9 @@ export async function captureChat({ openApp, backend }) {
   await app.setOffline(true);
   await sendText(app, 'Perfect, see you then');
   await app.captureState('chat-pending', 'Pending');
+  await app.pressControl(/^You wrote: Perfect/, { delay: 1000 });
+  await app.captureState('chat-pending-menu', 'Stop sending');
+  await app.pressControl('Close');
   await app.pressControl('Back');
   await app.captureState('inbox-offline', 'New messages arrive');
   await app.pressControl('Settings');

@@ -5,9 +5,10 @@ const XMLHttpRequest = require('xhr2');
 
 const { connectBackend } = require('../backend.js');
 const mailbox = require('../mailbox.js');
+const { fillRateLimit } = require('../rateLimits.js');
 
 // Loaded outside the test's module registry, which resolves packages as React Native does.
-const nodeModules = { backend: connectBackend(), mailbox };
+const nodeModules = { backend: connectBackend(), fillRateLimit, mailbox };
 
 // No keep-alive: an emulator closes an idle socket that a busy test process may then reuse.
 XMLHttpRequest.nodejsSet({ httpAgent: new Agent({ keepAlive: false }) });

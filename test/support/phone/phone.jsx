@@ -10,7 +10,7 @@ import { createFakeDevice } from '../../fakes/fakeDevice';
 
 import { findControl } from './actions';
 
-export const { backend, mailbox } = global.nodeModules;
+export const { backend, fillRateLimit, mailbox } = global.nodeModules;
 
 const runningPhones = new Set();
 
