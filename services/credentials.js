@@ -24,12 +24,16 @@ async function requestGoogleIdToken() {
 
 async function requestAppleTokens() {
   const rawNonce = randomUUID();
+  const credential = await requestAppleCredential({
+    requestedScopes: [AppleAuthenticationScope.EMAIL],
+    nonce: await digestStringAsync(CryptoDigestAlgorithm.SHA256, rawNonce),
+  });
+  return credential && { idToken: credential.identityToken, rawNonce };
+}
+
+async function requestAppleCredential(options) {
   try {
-    const { identityToken } = await signInAsync({
-      requestedScopes: [AppleAuthenticationScope.EMAIL],
-      nonce: await digestStringAsync(CryptoDigestAlgorithm.SHA256, rawNonce),
-    });
-    return { idToken: identityToken, rawNonce };
+    return await signInAsync(options);
   } catch (error) {
     if (error.code === 'ERR_REQUEST_CANCELED') {
       return null;
@@ -38,9 +42,13 @@ async function requestAppleTokens() {
   }
 }
 
-// The JS SDK's revokeAccessToken takes an access token, and native sign-in yields only a code.
+/** Opens Apple's dialog for a new authorization code, and resolves to `{ isCancelled }`. */
 async function revokeAppleToken(auth) {
-  const { authorizationCode } = await signInAsync();
+  const credential = await requestAppleCredential();
+  if (!credential) {
+    return { isCancelled: true };
+  }
+  // The JS SDK's revokeAccessToken takes an access token, and native sign-in yields only a code.
   const request = fetch(`${REVOKE_TOKEN_URL}?key=${auth.config.apiKey}`, {
     method: 'POST',
     headers: {
@@ -51,7 +59,7 @@ async function revokeAppleToken(auth) {
     body: JSON.stringify({
       providerId: 'apple.com',
       tokenType: 'CODE',
-      token: authorizationCode,
+      token: credential.authorizationCode,
       idToken: await auth.currentUser.getIdToken(),
     }),
   });
@@ -59,4 +67,5 @@ async function revokeAppleToken(auth) {
   if (!response.ok) {
     throw new Error(`accounts:revokeToken returned HTTP ${response.status}`);
   }
+  return { isCancelled: false };
 }

@@ -6,12 +6,12 @@ import {
   ROOM_CODE_LENGTH,
   SIGN_IN_CODE_LENGTH,
 } from '../functions/common/limits';
-import { getTextLength } from '../functions/common/text';
 
-import { formatCount, formatNumber } from './format';
+import { formatCount } from './format';
 
 const MESSAGES = {
   account_suspended: 'Account suspended',
+  apple_confirmation_cancelled: 'Confirm with Apple to delete your account.',
   code_expired: 'That code has expired. Ask for a new one.',
   email_locked: 'Too many wrong codes.',
   email_not_sent: 'We couldn’t send the email. Check the address and try again.',
@@ -71,13 +71,4 @@ export function describeFailure(failure) {
 
 export function isConnectionFailure(failure) {
   return ['offline', 'unreachable'].includes(failure?.reason);
-}
-
-/** Returns null if `text` is within `maxLength`. */
-export function describeExcessLength(text, maxLength) {
-  const excessLength = getTextLength(text) - maxLength;
-  if (excessLength <= 0) {
-    return null;
-  }
-  return `${formatCount(excessLength, 'character')} over the limit of ${formatNumber(maxLength)}.`;
 }

@@ -6,7 +6,7 @@ import { getTextLength } from '../../functions/common/text';
 import { messageDraftChanged, messageQueued, selectMessageDrafts } from '../../store/outboxSlice';
 import { RADII, SIZES, TYPOGRAPHY } from '../../theme/tokens';
 import { createStyles } from '../../theme/useTheme';
-import { describeExcessLength } from '../../utils/failureMessages';
+import { describeExcessLength } from '../../utils/describeExcessLength';
 import { playHaptic } from '../../utils/haptics';
 import { ErrorText } from '../common/ErrorText';
 import { IconButton } from '../common/IconButton';

@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import { RADII, TYPOGRAPHY } from '../../theme/tokens';
 import { createStyles } from '../../theme/useTheme';
-import { describeExcessLength } from '../../utils/failureMessages';
+import { describeExcessLength } from '../../utils/describeExcessLength';
 
 import { Counter } from './Counter';
 import { ErrorText } from './ErrorText';

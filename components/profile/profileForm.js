@@ -5,7 +5,7 @@ import {
 } from '../../functions/common/limits';
 import { LONG_TEXT_PROMPT, PROFILE_PROMPTS } from '../../functions/common/profile';
 import { getTextLength } from '../../functions/common/text';
-import { describeExcessLength } from '../../utils/failureMessages';
+import { describeExcessLength } from '../../utils/describeExcessLength';
 
 export const NAME_LABEL = 'Display name';
 export const EMPTY_DRAFT = {

@@ -6,7 +6,7 @@ import { MAX_QUERY_LENGTH, MIN_QUERY_LENGTH } from '../../functions/common/limit
 import { normalizeText } from '../../functions/common/text';
 import { selectIsOnline } from '../../store/deviceSlice';
 import { queryChanged, selectQueryDraft, selectScopeRoomId } from '../../store/searchSlice';
-import { describeExcessLength } from '../../utils/failureMessages';
+import { describeExcessLength } from '../../utils/describeExcessLength';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Counter } from '../common/Counter';

@@ -44,7 +44,7 @@ export function createDemoAccountPicker() {
   const credentials = {
     requestGoogleIdToken: requestIdToken,
     requestAppleTokens: () => requestIdToken().then((idToken) => idToken && { idToken }),
-    revokeAppleToken: async () => {},
+    revokeAppleToken: async () => ({ isCancelled: false }),
   };
   return { DemoAccountPicker, credentials };
 }

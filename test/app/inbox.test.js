@@ -1,5 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 
+import * as requests from '../../api/requests';
+import { rejectRequest } from '../support/faults';
 import {
   expectNoText,
   expectText,
@@ -15,10 +17,11 @@ import { sendMessage } from '../support/scenarios';
 const getRealTime = Date.now;
 let ana;
 let ben;
+let conversationId;
 let phone;
 
 beforeEach(async () => {
-  ({ ana, ben } = await createConversation());
+  ({ ana, ben, conversationId } = await createConversation());
   phone = await startAppAs(ben);
   await pressControl('Inbox, 1 unread');
 });
@@ -40,6 +43,17 @@ test.each([-5, 5])(
     expect(await findControl(/^Ana, unread, Again/)).toBeOnTheScreen();
   },
 );
+
+test('writes the read marker again after a failed write', async () => {
+  const commitWrite = jest.spyOn(requests, 'commitWrite').mockImplementationOnce(rejectRequest);
+
+  await openChat(ana);
+
+  await waitFor(async () =>
+    expect(await backend.readDocument(`read_markers/${conversationId}_${ben.id}`)).toBeDefined(),
+  );
+  expect(commitWrite.mock.calls.length).toBeGreaterThan(1);
+});
 
 test('opens from storage after an offline restart', async () => {
   await phone.setOnline(false);

@@ -107,7 +107,7 @@ describe('from Welcome', () => {
     await expectText(GREETING);
   });
 
-  test('clears a wrong code and says so', async () => {
+  test('empties the code field after a wrong code', async () => {
     await submitEmail(user.email);
     const code = await readSignInCode(user.email);
 
@@ -117,11 +117,17 @@ describe('from Welcome', () => {
     expect(await findControl('Sign-in code')).toHaveDisplayValue('');
   });
 
-  test('moves from the return key to a number pad with one-time-code autofill', async () => {
+  test('submits the address with the return key', async () => {
     await pressControl('Continue with email');
     await fillField('Email address', user.email);
 
     fireEvent(await findControl('Email address'), 'submitEditing');
+
+    await expectText('Check your email');
+  });
+
+  test('configures the code field for a one-time code', async () => {
+    await submitEmail(user.email);
 
     expect((await findControl('Sign-in code')).props).toMatchObject({
       inputMode: 'numeric',

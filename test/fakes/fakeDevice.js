@@ -13,7 +13,7 @@ export function createMemoryStorage(entries = {}) {
   };
 }
 
-/** Returns the device half of the app's services, and `events`, on which a test plays the system. */
+/** Returns the app's device services, and `events`, on which a test emits system events. */
 export function createFakeDevice() {
   const events = new EventEmitter();
   const createSubscriber = (eventName) => (listener) => {
@@ -39,7 +39,7 @@ export function createFakeDevice() {
     credentials: {
       requestAppleTokens: jest.fn(),
       requestGoogleIdToken: jest.fn(),
-      revokeAppleToken: jest.fn().mockResolvedValue(),
+      revokeAppleToken: jest.fn().mockResolvedValue({ isCancelled: false }),
     },
     photoPicker: {
       requestPermission: jest.fn().mockResolvedValue(true),

@@ -42,6 +42,12 @@ test.each([
   expect(await credentials.requestGoogleIdToken()).toBe(expectedToken);
 });
 
+test('reports a revocation whose Apple dialog is cancelled', async () => {
+  signInAsync.mockRejectedValue({ code: 'ERR_REQUEST_CANCELED' });
+
+  expect(await credentials.revokeAppleToken({})).toEqual({ isCancelled: true });
+});
+
 test('revokes an Apple token with a new authorization code', async () => {
   signInAsync.mockResolvedValue({ authorizationCode: 'code' });
   const fetchSpy = jest.spyOn(global, 'fetch').mockResolvedValue({ ok: true });

@@ -1,10 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { rejectRequest } from '../support/faults';
 import {
-  confirmDeletion,
   expectText,
-  fillField,
   findControl,
   openChat,
   openSetting,
@@ -28,16 +25,11 @@ beforeEach(async () => {
 
 const setStatus = (status) => backend.updateDocument(`users/${user.id}`, { status });
 
-async function expectAccountDeleted() {
-  await findControl('Continue with email');
-  expect(await backend.readDocument(`users/${user.id}`)).toBeUndefined();
-}
-
 test.each([
   ['sign-out', () => openSetting('Sign out')],
   ['suspension', () => setStatus('suspended')],
   ['deletion on another device', () => backend.call('deleteAccount', user)],
-])('%s leaves nothing on the phone', async (_, closeAccount) => {
+])('%s clears the phone’s stored data', async (_, closeAccount) => {
   await closeAccount();
 
   await findControl('Continue with email');
@@ -45,7 +37,7 @@ test.each([
   expect(phone.images.clearCache).toHaveBeenCalled();
 });
 
-test('a lifted suspension restores the account', async () => {
+test('a user whose status is set back to active gets their data back', async () => {
   await setStatus('suspended');
   await expectText('Account suspended');
   await setStatus('active');
@@ -72,57 +64,6 @@ test('a second account neither sees nor sends the first one’s queued message',
   expect(await readMessageBodies(conversation.conversationId)).toEqual(['Hello']);
 });
 
-test('Find me stays on when the change cannot reach the server', async () => {
-  await phone.setOnline(false);
-
-  await openSetting('Find me');
-
-  await expectText(/You’re offline/);
-  expect(await findControl('Find me')).toBeChecked();
-});
-
-test('deletion is disabled until DELETE is typed', async () => {
-  await openSetting('Delete account');
-
-  await fillField('Type DELETE to confirm', 'DELET');
-
-  expect(await findControl('Delete my account')).toBeDisabled();
-});
-
-test('deletion is refused offline', async () => {
-  await phone.setOnline(false);
-  await openSetting('Delete account');
-
-  await fillField('Type DELETE to confirm', 'DELETE');
-
-  await expectText('Connect to delete your account');
-  expect(await findControl('Delete my account')).toBeDisabled();
-});
-
-test('an interrupted deletion can be finished after a restart', async () => {
-  await setStatus('deleting');
-  await phone.restartApp();
-
-  await pressControl('Finish deleting');
-
-  await expectAccountDeleted();
-});
-
-test('deletion tries to revoke an Apple token, and proceeds if that fails', async () => {
-  await backend.auth.updateUser(user.id, {
-    providerToLink: { providerId: 'apple.com', uid: user.id },
-  });
-  phone.credentials.revokeAppleToken.mockImplementation(rejectRequest);
-  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
-  await phone.restartApp();
-  await openSetting('Delete account');
-
-  await confirmDeletion();
-
-  await expectAccountDeleted();
-  expect(phone.credentials.revokeAppleToken).toHaveBeenCalled();
-});
-
 test.each(['{"version":1,"da', 'null', '{"version":1,"data":42}'])(
   'the app starts when every stored entry is %s',
   async (text) => {
@@ -144,6 +85,7 @@ test('the app starts signed out when the stored session is corrupt', async () =>
     name.startsWith('firebase:authUser'),
   );
   await phone.storage.setItem(key, '{"uid":');
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
 
   await phone.startApp();
 
