@@ -25,7 +25,7 @@ export function RootNavigator({ onFirstScreen }) {
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
   const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
 
-  // LaunchScreen looks like the native splash screen, so the handover is not visible.
+  // LaunchScreen looks like the native splash screen, so the transition is not visible.
   useEffect(() => {
     onFirstScreen();
   }, [onFirstScreen]);

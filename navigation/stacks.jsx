@@ -25,18 +25,18 @@ import { TabNavigator } from './TabNavigator';
 
 const { Navigator, Screen } = createNativeStackNavigator();
 
-function Stack({ children }) {
+function StackNavigator({ children }) {
   const animation = useReducedMotion() ? 'fade' : 'default';
   return <Navigator screenOptions={{ headerShown: false, animation }}>{children}</Navigator>;
 }
 
 export function SignedOutStack() {
   return (
-    <Stack>
+    <StackNavigator>
       <Screen name="Welcome" component={WelcomeScreen} />
       <Screen name="Email" component={EmailScreen} />
       <Screen name="Code" component={CodeScreen} />
-    </Stack>
+    </StackNavigator>
   );
 }
 
@@ -45,7 +45,7 @@ export function SignedInStack() {
   const hasProfile = useSelector((state) => selectOwnProfile(state) !== null);
   return (
     <>
-      <Stack>
+      <StackNavigator>
         {hasProfile && <Screen name="Tabs" component={TabNavigator} />}
         <Screen name="ProfileEditor" component={ProfileEditorScreen} />
         <Screen name="Consent" component={ConsentScreen} />
@@ -59,7 +59,7 @@ export function SignedInStack() {
         <Screen name="Legal" component={LegalScreen} />
         <Screen name="Document" component={DocumentScreen} />
         <Screen name="DeleteAccount" component={DeleteAccountScreen} />
-      </Stack>
+      </StackNavigator>
       {hasProfile && <InviteHandler />}
       {hasProfile && <NotificationHandler />}
     </>

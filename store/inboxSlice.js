@@ -1,6 +1,7 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
 
-import { markConversationRead, subscribeToInbox, subscribeToReadTimes } from '../api/chat';
+import { subscribeToInbox } from '../api/chat';
+import { markConversationRead, subscribeToReadTimes } from '../api/readMarkers';
 import { PAGE_SIZE } from '../functions/common/limits';
 
 import { createSubscription } from './createSubscription';

@@ -90,7 +90,7 @@ export function syncPushToken() {
   };
 }
 
-/** Never rejects. Either request ends the notifications, and neither works offline. */
+/** Unregisters on the server and on the device, since one success is enough. Never rejects. */
 export function releasePushToken() {
   return async (dispatch, getState, { push }) => {
     const { registeredToken } = selectNotificationSettings(getState());

@@ -16,7 +16,7 @@ function updateMessage(state, clientId, fields) {
   );
 }
 
-/** What the user has written and the server does not have: unsent messages in order, and drafts. */
+/** The send queue's messages, oldest first, and the composer drafts by conversation id. */
 export const outboxSlice = createSlice({
   name: 'outbox',
   initialState: { messages: [], drafts: {} },

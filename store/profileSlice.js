@@ -9,6 +9,7 @@ import {
   subscribeToOwnProfile,
   uploadPhoto,
 } from '../api/profiles';
+import { meetsFindabilityThreshold } from '../functions/common/profile';
 
 import { createSubscription } from './createSubscription';
 import { refreshRequested } from './deviceSlice';
@@ -56,10 +57,12 @@ export const profileSlice = createSlice({
       }),
   selectors: {
     selectOwnProfile: (state) => state.profile,
+    selectIsFindable: ({ profile }) =>
+      meetsFindabilityThreshold(profile) && profile.findMe && profile.indexState !== 'failed',
     selectIsProfileLoaded: (state) => state.isLoaded,
     selectProfileFailure: (state) => state.failure,
   },
 });
 
-export const { selectOwnProfile, selectIsProfileLoaded, selectProfileFailure } =
+export const { selectOwnProfile, selectIsFindable, selectIsProfileLoaded, selectProfileFailure } =
   profileSlice.selectors;

@@ -5,7 +5,7 @@ import { convertToFailure } from '../api/failure';
 import { selectIsOnline } from './deviceSlice';
 import { selectUserId } from './sessionSlice';
 
-/** Each feature injects its endpoints. Replies are not reused: who is visible can change. */
+/** Each feature injects its endpoints. Replies are not cached: a block or Find me can invalidate them. */
 export const serverApi = createApi({
   baseQuery: fakeBaseQuery(),
   keepUnusedDataFor: 0,

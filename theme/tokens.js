@@ -28,4 +28,4 @@ export const PHOTO_RADIUS_RATIO = 0.3;
 export const SPACING = { gutter: 20, gap: 12, section: 24, card: 16 };
 export const SIZES = { button: 52, touchTarget: 44 };
 export const CARD_SHADOW = '0px 4px 12px rgba(0, 0, 0, 0.05)';
-export const MOTION_MS = 220;
+export const ANIMATION_DURATION_MS = 220;

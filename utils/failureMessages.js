@@ -9,7 +9,7 @@ import {
 
 import { formatCount } from './format';
 
-const MESSAGES = {
+const MESSAGES_BY_REASON = {
   account_suspended: 'Account suspended',
   apple_confirmation_cancelled: 'Confirm with Apple to delete your account.',
   code_expired: 'That code has expired. Ask for a new one.',
@@ -40,7 +40,7 @@ const MESSAGES = {
   wrong_code: 'That code isn’t right. Check the latest email and try again.',
 };
 
-const RATE_LIMIT_MESSAGES = {
+const RATE_LIMIT_MESSAGES_BY_ACTION = {
   codeRequest: 'Too many codes for this address.',
   message: `You can send ${HOURLY_LIMITS.message} messages an hour.`,
   photoUpload: 'Too many photo changes.',
@@ -52,8 +52,9 @@ const RATE_LIMIT_MESSAGES = {
 };
 
 export function describeCause({ reason, action }) {
-  const message = reason === 'rate_limited' ? RATE_LIMIT_MESSAGES[action] : MESSAGES[reason];
-  return message ?? MESSAGES.unknown;
+  const message =
+    reason === 'rate_limited' ? RATE_LIMIT_MESSAGES_BY_ACTION[action] : MESSAGES_BY_REASON[reason];
+  return message ?? MESSAGES_BY_REASON.unknown;
 }
 
 export function describeRetryDelay({ retryAfterSeconds }) {

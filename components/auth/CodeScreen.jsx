@@ -5,7 +5,7 @@ import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MINUTES } from '../../functi
 import { normalizeSignInCode } from '../../functions/common/signIn';
 import { useCountdown } from '../../hooks/useCountdown';
 import { useRequestCodeMutation, useSignInWithCodeMutation } from '../../store/authEndpoints';
-import { SPACING } from '../../theme/tokens';
+import { SIZES, SPACING } from '../../theme/tokens';
 import { describeFailure, isConnectionFailure } from '../../utils/failureMessages';
 import { formatCountdown } from '../../utils/format';
 import { Button } from '../common/Button';
@@ -117,5 +117,5 @@ export function CodeScreen({ route }) {
 
 const styles = StyleSheet.create({
   instruction: { marginBottom: SPACING.gap },
-  resend: { minHeight: 44, justifyContent: 'center' },
+  resend: { minHeight: SIZES.touchTarget, justifyContent: 'center' },
 });

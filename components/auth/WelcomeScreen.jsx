@@ -37,7 +37,7 @@ export function WelcomeScreen({ navigation }) {
             <Span color="accent">Meet who fits.</Span>
           </Text>
         </View>
-        <View style={[styles.middle, failure && styles.aboveButtons]}>
+        <View style={[styles.illustrationArea, failure && styles.aboveButtons]}>
           {failure ? <SignInNotice failure={failure} /> : <WelcomeIllustration />}
         </View>
         <Button
@@ -97,7 +97,7 @@ function SignInNotice({ failure }) {
 
 const styles = StyleSheet.create({
   heading: { gap: 8, paddingTop: 24 },
-  middle: { flexGrow: 1, justifyContent: 'center' },
+  illustrationArea: { flexGrow: 1, justifyContent: 'center' },
   aboveButtons: { justifyContent: 'flex-end' },
   appleButton: { height: SIZES.button },
   purpose: { textAlign: 'center' },

@@ -15,14 +15,14 @@ export function Avatar({ name = '', photoUrl, size, isRound = false }) {
   const { images } = useServices();
   const { colors } = useTheme();
   const initials = getInitials(name);
-  const frame = {
+  const frameStyle = {
     width: size,
     height: size,
     borderRadius: isRound ? RADII.pill : size * PHOTO_RADIUS_RATIO,
     backgroundColor: initials ? pickPastel(name) : colors.surfaceMuted,
   };
   return (
-    <View aria-hidden style={[styles.avatar, frame]}>
+    <View aria-hidden style={[styles.avatar, frameStyle]}>
       {initials ? (
         <Text
           weight="semibold"

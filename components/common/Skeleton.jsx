@@ -16,13 +16,17 @@ const PULSE_MS = 800;
 export function Skeleton({ label, count = 1, children }) {
   const styles = useStyles();
   const opacity = useSharedValue(1);
-  const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   useEffect(() => {
     opacity.set(withRepeat(withTiming(0.55, { duration: PULSE_MS }), -1, true));
   }, [opacity]);
 
   return (
-    <Animated.View accessible role="progressbar" aria-label={label} style={[styles.stack, pulse]}>
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      style={[styles.stack, pulseStyle]}>
       {Array.from({ length: count }, (_, index) => (
         <View key={index} style={[styles.stack, { opacity: 1 - index / (count + 0.5) }]}>
           {children}

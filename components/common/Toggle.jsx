@@ -1,19 +1,21 @@
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { MOTION_MS, RADII } from '../../theme/tokens';
+import { ANIMATION_DURATION_MS, RADII } from '../../theme/tokens';
 import { createStyles } from '../../theme/useTheme';
 
 import { Spinner } from './Spinner';
 import { Touchable } from './Touchable';
 
-const THUMB_TRAVEL = 20;
+const THUMB_ON_OFFSET = 20;
 
 /** Unlike the native Switch, the thumb does not move until `isOn` changes. */
 export function Toggle({ label, isOn, isBusy, onChange }) {
   const styles = useStyles();
-  const thumbPosition = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: MOTION_MS }) }],
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: withTiming(isOn ? THUMB_ON_OFFSET : 0, { duration: ANIMATION_DURATION_MS }) },
+    ],
   }));
   return (
     <Touchable
@@ -25,7 +27,7 @@ export function Toggle({ label, isOn, isBusy, onChange }) {
       onPress={() => onChange(!isOn)}
       style={styles.target}>
       <View style={[styles.track, isOn && styles.trackOn]}>
-        <Animated.View style={[styles.thumb, thumbPosition]}>
+        <Animated.View style={[styles.thumb, thumbStyle]}>
           {isBusy && <Spinner label="Saving" color="primary" />}
         </Animated.View>
       </View>

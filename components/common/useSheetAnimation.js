@@ -3,9 +3,9 @@ import { useWindowDimensions } from 'react-native';
 import { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { MOTION_MS } from '../../theme/tokens';
+import { ANIMATION_DURATION_MS } from '../../theme/tokens';
 
-const SLIDE_TIMING = { duration: MOTION_MS, easing: Easing.out(Easing.cubic) };
+const SLIDE_TIMING = { duration: ANIMATION_DURATION_MS, easing: Easing.out(Easing.cubic) };
 
 /** Slides a sheet in when it mounts. `animateOut` calls `onHidden` when it ends. */
 export function useSheetAnimation(onHidden) {

@@ -15,19 +15,19 @@ import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
 import { TextField } from '../common/TextField';
 
-const THANKS = "Thanks, we'll review";
+const SUCCESS_TITLE = "Thanks, we'll review";
 
 /** `target` is `{ targetType, targetId, conversationId }`. With an `author`, it offers a block. */
 export function ReportSheet({ target, author, onClose }) {
   const [category, setCategory] = useState(null);
   const [note, setNote] = useState('');
   const [fileReport, { error, isLoading, isSuccess }] = useFileReportMutation();
-  useAnnouncement(isSuccess && THANKS);
+  useAnnouncement(isSuccess && SUCCESS_TITLE);
 
   if (isSuccess) {
     return (
       <Sheet
-        title={THANKS}
+        title={SUCCESS_TITLE}
         onClose={onClose}
         footer={<FollowUpActions author={author} onClose={onClose} />}>
         <Text color="textSecondary">

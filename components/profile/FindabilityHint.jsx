@@ -11,10 +11,6 @@ import { Notice } from '../common/Notice';
 
 const THRESHOLD_HINT = `You’re findable when at least ${MIN_FINDABLE_ANSWER_COUNT} prompts or ${MIN_FINDABLE_LONG_TEXT_LENGTH} characters of “${LONG_TEXT_PROMPT}” are filled in.`;
 
-export function isFindable(profile) {
-  return meetsFindabilityThreshold(profile) && profile.findMe && profile.indexState !== 'failed';
-}
-
 /** Says whether the user can be found with the text `draft`, and if not, why. */
 export function FindabilityHint({ draft, onEditProfile }) {
   const profile = useSelector(selectOwnProfile);

@@ -44,7 +44,7 @@ export function ProfileEditorScreen({ navigation }) {
   const status = useSelector(selectEditorStatus);
   const failure = useSelector(selectEditorFailure);
   const [hasTriedToSave, setHasTriedToSave] = useState(false);
-  const [openMenu, setOpenMenu] = useState(null);
+  const [menuName, setMenuName] = useState(null);
   const isKeyboardOpen = useKeyboardState(({ isVisible }) => isVisible);
   const { height, fontScale } = useWindowDimensions();
   const isHintPinned = height / fontScale >= MIN_HEIGHT_FOR_PINNED_HINT;
@@ -81,7 +81,7 @@ export function ProfileEditorScreen({ navigation }) {
     <Screen>
       <ScreenHeader
         title="Your profile"
-        onOpenMenu={profile ? undefined : () => setOpenMenu('account')}
+        onOpenMenu={profile ? undefined : () => setMenuName('account')}
       />
       <ScreenBody
         footer={
@@ -101,7 +101,7 @@ export function ProfileEditorScreen({ navigation }) {
         <ProfileFields
           draft={draft}
           photoButton={
-            <PhotoButton name={draft.displayName} onOpenMenu={() => setOpenMenu('photo')} />
+            <PhotoButton name={draft.displayName} onOpenMenu={() => setMenuName('photo')} />
           }
           isReadOnly={status !== 'editing'}
           isNameRequired={hasTriedToSave}
@@ -112,8 +112,8 @@ export function ProfileEditorScreen({ navigation }) {
         hasChanges={hasChanges && status !== 'saved'}
         onDiscard={() => dispatch(editorReset())}
       />
-      {openMenu === 'account' && <NewUserMenu onClose={() => setOpenMenu(null)} />}
-      {openMenu === 'photo' && <PhotoMenu onClose={() => setOpenMenu(null)} />}
+      {menuName === 'account' && <NewUserMenu onClose={() => setMenuName(null)} />}
+      {menuName === 'photo' && <PhotoMenu onClose={() => setMenuName(null)} />}
     </Screen>
   );
 }

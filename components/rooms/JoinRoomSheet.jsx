@@ -12,7 +12,7 @@ import { CodeField } from '../common/CodeField';
 import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
 
-const INVALID_CODE = { reason: 'invalid_room_code' };
+const INVALID_CODE_FAILURE = { reason: 'invalid_room_code' };
 
 export function JoinRoomSheet({ inviteCode, onClose }) {
   const navigation = useNavigation();
@@ -23,7 +23,7 @@ export function JoinRoomSheet({ inviteCode, onClose }) {
   function changeCode(text) {
     const newCode = normalizeRoomCode(text);
     if (newCode.length > ROOM_CODE_LENGTH) {
-      setFailure(INVALID_CODE);
+      setFailure(INVALID_CODE_FAILURE);
       return;
     }
     setCode(newCode);
@@ -31,7 +31,9 @@ export function JoinRoomSheet({ inviteCode, onClose }) {
   }
 
   async function submitCode() {
-    const { data, error } = isValidRoomCode(code) ? await joinRoom(code) : { error: INVALID_CODE };
+    const { data, error } = isValidRoomCode(code)
+      ? await joinRoom(code)
+      : { error: INVALID_CODE_FAILURE };
     setFailure(error);
     if (data) {
       playHaptic();

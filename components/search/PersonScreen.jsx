@@ -14,15 +14,15 @@ import { ReportSheet } from '../moderation/ReportSheet';
 
 import { PersonProfile } from './PersonProfile';
 
-const UNAVAILABLE = { reason: 'profile_unavailable' };
+const UNAVAILABLE_FAILURE = { reason: 'profile_unavailable' };
 
 /** `route.params` is a search result or, from a chat, just `{ userId, displayName, photoUrl }`. */
 export function PersonScreen({ navigation, route }) {
   const { userId, reason } = route.params;
   const { currentData: profile, error, isFetching, refetch } = useGetProfileQuery(userId);
   const isBlocked = useSelector(selectBlockedUserIds).includes(userId);
-  const [openSheet, setOpenSheet] = useState(null);
-  const closeSheet = () => setOpenSheet(null);
+  const [sheetName, setSheetName] = useState(null);
+  const closeSheet = () => setSheetName(null);
   const { displayName, photoUrl } = profile ?? route.params;
   const person = { userId, displayName, photoUrl };
 
@@ -37,12 +37,12 @@ export function PersonScreen({ navigation, route }) {
   return (
     <Screen>
       <ScreenHeader />
-      {isBlocked || error?.reason === UNAVAILABLE.reason ? (
+      {isBlocked || error?.reason === UNAVAILABLE_FAILURE.reason ? (
         <ScreenBody>
           <EmptyState
             icon="eye-off"
             pastel="blue"
-            title={describeCause(UNAVAILABLE)}
+            title={describeCause(UNAVAILABLE_FAILURE)}
             message="This profile can’t be shown right now."
             action={{ label: 'Go back', onPress: navigation.goBack }}
           />
@@ -59,14 +59,14 @@ export function PersonScreen({ navigation, route }) {
                     icon="ban-outline"
                     variant="quiet"
                     isCompact
-                    onPress={() => setOpenSheet('block')}
+                    onPress={() => setSheetName('block')}
                   />
                   <Button
                     label="Report"
                     icon="flag-outline"
                     variant="quiet"
                     isCompact
-                    onPress={() => setOpenSheet('report')}
+                    onPress={() => setSheetName('report')}
                   />
                 </View>
               </View>
@@ -81,8 +81,8 @@ export function PersonScreen({ navigation, route }) {
           />
         </ScreenBody>
       )}
-      {openSheet === 'block' && <BlockSheet person={person} onClose={closeSheet} />}
-      {openSheet === 'report' && (
+      {sheetName === 'block' && <BlockSheet person={person} onClose={closeSheet} />}
+      {sheetName === 'report' && (
         <ReportSheet
           target={{ targetType: 'profile', targetId: userId }}
           author={person}

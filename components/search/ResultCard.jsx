@@ -7,7 +7,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { MOTION_MS, RADII, SPACING } from '../../theme/tokens';
+import { ANIMATION_DURATION_MS, RADII, SPACING } from '../../theme/tokens';
 import { createStyles } from '../../theme/useTheme';
 import { Avatar } from '../common/Avatar';
 import { Card } from '../common/Card';
@@ -22,14 +22,14 @@ export function ResultCard({ result, index, onPress }) {
   const { displayName, photoUrl, firstPromptLine, reason, evidence } = result;
   const styles = useStyles();
   const opacity = useSharedValue(0);
-  const fade = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  const fadeInStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   useEffect(() => {
     const delayMs = Math.min(index, STAGGERED_CARD_COUNT) * STAGGER_MS;
-    opacity.set(withDelay(delayMs, withTiming(1, { duration: MOTION_MS })));
+    opacity.set(withDelay(delayMs, withTiming(1, { duration: ANIMATION_DURATION_MS })));
   }, [index, opacity]);
 
   return (
-    <Animated.View style={fade}>
+    <Animated.View style={fadeInStyle}>
       <Touchable label={`${displayName}. ${reason}`} onPress={onPress}>
         <Card style={styles.card}>
           <View style={styles.identity}>

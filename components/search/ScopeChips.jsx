@@ -32,7 +32,7 @@ export function ScopeChips() {
       aria-label="Where to search"
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
-      style={styles.scroller}
+      style={styles.scrollView}
       contentContainerStyle={styles.chips}>
       {[{ roomId: null, name: GLOBAL_SCOPE_NAME }, ...rooms].map(({ roomId, name }) => {
         const isSelected = roomId === scopeRoomId;
@@ -51,6 +51,6 @@ export function ScopeChips() {
 }
 
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, marginHorizontal: -SPACING.gutter, marginVertical: -2 },
+  scrollView: { flexGrow: 0, marginHorizontal: -SPACING.gutter, marginVertical: -2 },
   chips: { gap: 8, paddingHorizontal: SPACING.gutter },
 });

@@ -1,12 +1,12 @@
 import { useSelector } from 'react-redux';
 
-import { selectOwnProfile } from '../../store/profileSlice';
+import { selectIsFindable, selectOwnProfile } from '../../store/profileSlice';
 import { getFirstName } from '../../utils/names';
 import { OfflineNotice } from '../common/OfflineNotice';
 import { Screen, ScreenBody } from '../common/Screen';
 import { TabHeader } from '../common/TabHeader';
 import { Span, Text } from '../common/Text';
-import { FindabilityHint, isFindable } from '../profile/FindabilityHint';
+import { FindabilityHint } from '../profile/FindabilityHint';
 
 import { QueryCard } from './QueryCard';
 import { RecentSearches } from './RecentSearches';
@@ -18,6 +18,7 @@ const MAX_GREETED_NAME_LENGTH = 14;
 
 export function SearchScreen({ navigation }) {
   const profile = useSelector(selectOwnProfile);
+  const isFindable = useSelector(selectIsFindable);
   const firstName = getFirstName(profile.displayName);
   const openResults = (search) => navigation.navigate('Results', search);
   return (
@@ -32,7 +33,7 @@ export function SearchScreen({ navigation }) {
         </Text>
         <ScopeChips />
         <QueryCard onSearch={openResults} />
-        {!isFindable(profile) && (
+        {!isFindable && (
           <FindabilityHint
             draft={profile}
             onEditProfile={() => navigation.navigate('ProfileEditor')}

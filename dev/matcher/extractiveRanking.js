@@ -1,18 +1,17 @@
 import { splitSentences } from '../../functions/src/indexing/sentences.js';
 import { MAX_SCORE, MIN_FITTING_SCORE } from '../../functions/src/search/rerankPrompt.js';
+import { computeMean } from '../statistics.js';
 
 import { buildExplanation } from './extractiveReason.js';
 import { computeDotProduct } from './vectors.js';
 import { computeOverlap } from './wordOverlap.js';
 
-// Shared words count for much in deciding a fit, since the encoder knows few names and little
-// jargon. They count for little in the order, where they would push paraphrases down.
+// Word overlap has a high weight in the match decision, since the encoder's vocabulary has few names
+// and little jargon. It has a low weight in the ranking, where it would demote paraphrases.
 const FIT_OVERLAP_WEIGHT = 0.35;
 const ORDER_OVERLAP_WEIGHT = 0.1;
 const FIT_THRESHOLD = 0.56;
 const EXCLUSION_PATTERN = /,? (?:but not|but no|except|excluding) /i;
-
-const computeMean = (values) => values.reduce((sum, value) => sum + value / values.length, 0);
 
 /** Scores one candidate by sentence similarity and shared words, without a language model. */
 export async function rankCandidate(embedSentences, query, { id, answers }) {

@@ -36,7 +36,7 @@ test('4. a block empties the blockerâ€™s Inbox and removes them from the otherâ€
 
 test('5. unblocking from Settings brings the conversation back', async () => {
   const { ana, ben } = await createConversation();
-  await backend.call('blockUser', ben, { userId: ana.id });
+  await backend.callFunction('blockUser', ben, { userId: ana.id });
   await startAppAs(ben);
 
   await openSetting('Blocked people');
@@ -67,7 +67,7 @@ test('8. an offline message is pending, and reaches the other device on reconnec
 
 test('9. deleting an account signs out, removes its data and leaves "Deleted user"', async () => {
   const { ana, ben } = await createConversation();
-  await backend.call('uploadPhoto', ana, { imageBase64: PNG_BASE64 });
+  await backend.callFunction('uploadPhoto', ana, { imageBase64: PNG_BASE64 });
   await startAppAs(ana);
 
   await openSetting('Delete account');

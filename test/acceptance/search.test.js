@@ -83,7 +83,9 @@ test('7. a wrong room code shows "Room not found"', async () => {
 test('10. the 31st search in an hour shows the limit message', async () => {
   const user = await createUser(backend);
   await Promise.all(
-    Array.from({ length: 30 }, () => backend.call('search', user, { query: 'a sumo wrestler' })),
+    Array.from({ length: 30 }, () =>
+      backend.callFunction('search', user, { query: 'a sumo wrestler' }),
+    ),
   );
   await startAppAs(user);
 

@@ -179,7 +179,7 @@ test('copies a message through its accessibility action', async () => {
 
 describe('after the other person blocks the user', () => {
   beforeEach(async () => {
-    await backend.call('blockUser', ana, { userId: ben.id });
+    await backend.callFunction('blockUser', ana, { userId: ben.id });
     await expectText('You can’t send messages in this conversation.');
   });
 

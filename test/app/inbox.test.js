@@ -65,8 +65,8 @@ test('opens from storage after an offline restart', async () => {
 });
 
 test.each([
-  ['blocked', () => backend.call('blockUser', ben, { userId: ana.id })],
-  ['deleted', () => backend.call('deleteAccount', ana)],
+  ['blocked', () => backend.callFunction('blockUser', ben, { userId: ana.id })],
+  ['deleted', () => backend.callFunction('deleteAccount', ana)],
 ])('shows no badge or preview once the sender is %s', async (_, removeSender) => {
   await removeSender();
 
@@ -78,7 +78,7 @@ test('drops a deleted person from storage, with messages queued for them', async
   await openChat(ana);
   await phone.setOnline(false);
   await sendText('Too late');
-  await backend.call('deleteAccount', ana);
+  await backend.callFunction('deleteAccount', ana);
 
   await phone.setOnline(true);
 

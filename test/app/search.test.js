@@ -117,7 +117,7 @@ describe('after a search', () => {
 
   test('the stored results drop a deleted person on return to the foreground', async () => {
     expect(phone.readStorage()).toContain(designer.id);
-    await backend.call('deleteAccount', designer);
+    await backend.callFunction('deleteAccount', designer);
 
     phone.emitEvent('foreground', false);
     phone.emitEvent('foreground', true);

@@ -70,7 +70,7 @@ test.each(CALLABLE_NAMES)('%s refuses invalid payloads and changes nothing', asy
 
   await fc.assert(
     fc.asyncProperty(buildInvalidPayloads(PAYLOADS[name]), (payload) =>
-      expect(server.call(name, user, payload)).rejects.toMatchObject({
+      expect(server.callFunction(name, user, payload)).rejects.toMatchObject({
         code: 'invalid-argument',
         details: { reason: expect.any(String) },
       }),
@@ -91,7 +91,11 @@ test.each([
   const [user, { id }] = await createUsers(server, 2);
   const references = { recipientId: id, targetType: 'profile', targetId: id };
 
-  await server.call(name, user, { ...PAYLOADS[name], ...references, [field]: 'Keeps bees \uD83D' });
+  await server.callFunction(name, user, {
+    ...PAYLOADS[name],
+    ...references,
+    [field]: 'Keeps bees \uD83D',
+  });
 
   expect(Object.values(await dumpDatabase(server.firestore))).toContainEqual(
     expect.objectContaining({ [field]: 'Keeps bees' }),
@@ -99,7 +103,7 @@ test.each([
 });
 
 describe.each(USER_CALLABLE_NAMES)('%s', (name) => {
-  const callAs = (user) => server.call(name, user, PAYLOADS[name]);
+  const callAs = (user) => server.callFunction(name, user, PAYLOADS[name]);
 
   test('refuses a signed-out caller', () => expectRefusal(callAs(null), 'signed_out'));
 
@@ -119,7 +123,7 @@ test.each(USER_CALLABLE_NAMES.filter((name) => name !== 'deleteAccount'))(
   async (name) => {
     const user = await createUser(server, { status: 'deleting' });
 
-    await expectRefusal(server.call(name, user, PAYLOADS[name]), 'account_deleting');
+    await expectRefusal(server.callFunction(name, user, PAYLOADS[name]), 'account_deleting');
   },
 );
 
@@ -128,6 +132,9 @@ test.each(['search', 'uploadPhoto', 'createRoom', 'joinRoom', 'sendMessage'])(
   async (name) => {
     await server.firestore.doc('users/new-user').set({ status: 'active' });
 
-    await expectRefusal(server.call(name, { id: 'new-user' }, PAYLOADS[name]), 'profile_required');
+    await expectRefusal(
+      server.callFunction(name, { id: 'new-user' }, PAYLOADS[name]),
+      'profile_required',
+    );
   },
 );

@@ -32,7 +32,7 @@ test.each([
 });
 
 test('serves an uploaded photo at its URL', async () => {
-  const { photoUrl } = await backend.call('uploadPhoto', await createUser(backend), {
+  const { photoUrl } = await backend.callFunction('uploadPhoto', await createUser(backend), {
     imageBase64: PNG_BASE64,
   });
 

@@ -78,7 +78,8 @@ describe('users', () => {
     await expectAllowed(readDocument('ana', 'users/ana'));
   });
 
-  test('nobody reads another user’s status', () => expectDenied(readDocument('ben', 'users/ana')));
+  test('a user cannot read another user’s status', () =>
+    expectDenied(readDocument('ben', 'users/ana')));
 
   test('a deleted user cannot recreate their document', () =>
     expectDenied(setDoc(getReference('deleted', 'users/deleted'), { status: 'active' })));
@@ -107,10 +108,10 @@ describe('rooms', () => {
   test('a member cannot list the other members', () =>
     expectDenied(listDocuments('ben', 'room_members', inRoom)));
 
-  test('nobody lists rooms', () =>
+  test('the creator cannot list rooms', () =>
     expectDenied(listDocuments('ana', 'rooms', where('creator_id', '==', 'ana'))));
 
-  test('nobody adds themselves to a room', () =>
+  test('a user cannot create their own membership', () =>
     expectDenied(
       setDoc(getReference('cleo', 'room_members/room_cleo'), { room_id: 'room', user_id: 'cleo' }),
     ));

@@ -107,13 +107,13 @@ describe('an indexed profile', () => {
 
   test('cannot be deleted by the owner', () => expectDenied(deleteDoc(getProfileReference('ana'))));
 
-  test('takes a find_me change from the owner', () =>
+  test('allows a find_me change from the owner', () =>
     expectAllowed(updateProfile('ana', { find_me: false })));
 
-  test('refuses a find_me change from another user', () =>
+  test('denies a find_me change from another user', () =>
     expectDenied(updateProfile('ben', { find_me: false })));
 
-  test('takes new text with index_state "pending"', () =>
+  test('allows new text with index_state "pending"', () =>
     expectAllowed(updateProfile('ana', { long_text: 'New', index_state: 'pending' })));
 
   test.each([
@@ -121,9 +121,9 @@ describe('an indexed profile', () => {
     ['new answers without index_state "pending"', { prompt_answers: ['New', '', ''] }],
     ['index_state "failed"', { index_state: 'failed' }],
     ['a new consented_at', { consented_at: serverTimestamp() }],
-  ])('refuses %s', (_, fields) => expectDenied(updateProfile('ana', fields)));
+  ])('denies %s', (_, fields) => expectDenied(updateProfile('ana', fields)));
 
-  test.each(SERVER_FIELDS)('refuses a change of %s', (field, value) =>
+  test.each(SERVER_FIELDS)('denies a change of %s', (field, value) =>
     expectDenied(updateProfile('ana', { [field]: value })),
   );
 

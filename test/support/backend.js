@@ -26,7 +26,7 @@ export function connectBackend({ projectId, photoDirectory = PHOTO_DIRECTORY } =
     pushSender: createFakePushSender(),
 
     /** Calls a callable as `user`, or signed out if `user` is null. */
-    call: (name, user, data = {}) =>
+    callFunction: (name, user, data = {}) =>
       functions[name].run({ data, auth: user ? { uid: user.id } : undefined }),
     readDocument: async (path) => (await backend.firestore.doc(path).get()).data(),
     readCollection: async (path) =>

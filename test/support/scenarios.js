@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 /** Returns `{ conversationId, messageId }`. */
 export function sendMessage(backend, sender, recipient, body = 'Hello') {
-  return backend.call('sendMessage', sender, {
+  return backend.callFunction('sendMessage', sender, {
     recipientId: recipient.id,
     clientId: randomUUID(),
     body,
@@ -11,9 +11,12 @@ export function sendMessage(backend, sender, recipient, body = 'Hello') {
 
 /** Returns `{ roomId, code }`. The members join in the given order. */
 export async function createRoom(backend, creator, { members = [], ...fields } = {}) {
-  const room = await backend.call('createRoom', creator, { name: 'Porto Makers', ...fields });
+  const room = await backend.callFunction('createRoom', creator, {
+    name: 'Porto Makers',
+    ...fields,
+  });
   for (const member of members) {
-    await backend.call('joinRoom', member, { code: room.code });
+    await backend.callFunction('joinRoom', member, { code: room.code });
   }
   return room;
 }

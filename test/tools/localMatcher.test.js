@@ -18,13 +18,21 @@ async function getReasons(query, texts) {
   return JSON.parse(stdout);
 }
 
-test('matches by meaning, and quotes the best sentence', async () => {
+test('matches by meaning', async () => {
   const reasons = await getReasons('someone who is a drummer', [
-    'I live in Cork. I play drums in a band.',
+    'I play drums in a band.',
     'I file tax returns.',
   ]);
 
   expect(reasons).toEqual(['“I play drums in a band.”', '']);
+});
+
+test('quotes only the most similar sentence', async () => {
+  const reasons = await getReasons('someone who is a drummer', [
+    'I live in Cork. I play drums in a band.',
+  ]);
+
+  expect(reasons).toEqual(['“I play drums in a band.”']);
 });
 
 test('honours "but not"', async () => {

@@ -2,7 +2,7 @@ import { createViewer } from './viewer.js';
 
 export async function captureSettings({ openApp, backend }) {
   const viewer = await createViewer(backend);
-  await backend.call('blockUser', viewer, { userId: 'felix' });
+  await backend.callFunction('blockUser', viewer, { userId: 'felix' });
   const app = await openApp('notifications=denied');
   await app.signIn(viewer);
   await app.pressControl('Settings');

@@ -9,7 +9,7 @@ async function createViewerWithInbox(backend) {
   const viewer = await createViewer(backend);
   const deletedUser = await createUser(backend);
   await sendMessage(backend, deletedUser, viewer);
-  await backend.call('deleteAccount', deletedUser);
+  await backend.callFunction('deleteAccount', deletedUser);
   const findUser = (id) => (id === 'dana' ? viewer : { id });
   for (const { senderId, recipientId, body } of messages) {
     await sendMessage(backend, findUser(senderId), findUser(recipientId), body);
@@ -76,7 +76,7 @@ export async function captureChat({ openApp, backend }) {
   await app.pressControl(/^Inês Carvalho, /);
   await app.waitForText('too many signs');
   await app.captureState('chat-limit', 'messages an hour');
-  await backend.call('blockUser', { id: 'ines' }, { userId: viewer.id });
+  await backend.callFunction('blockUser', { id: 'ines' }, { userId: viewer.id });
   await app.pressControl('Retry');
   await app.captureState('chat-failed', 'can’t receive messages');
   await app.pressControl('Discard');

@@ -54,10 +54,10 @@ export async function captureSearch({ openApp }) {
 
 export async function captureSearchLimits({ openApp, backend }) {
   const viewer = await createViewer(backend);
-  // This process's Matcher stands in for a provider outage, and the app reopens that search.
+  // This process's Matcher simulates a provider outage, and the app reopens that search.
   const query = 'A designer in Lisbon';
   Object.assign(backend.matcher, { embedTexts: rejectRequest, rankCandidates: rejectRequest });
-  const { results } = await backend.call('search', viewer, { query });
+  const { results } = await backend.callFunction('search', viewer, { query });
   await fillRateLimit(backend, 'search', viewer.id, { ageMinutes: 38 });
 
   const app = await openApp();
@@ -69,7 +69,7 @@ export async function captureSearchLimits({ openApp, backend }) {
   await app.captureState('results-fallback', 'Closest profiles');
 
   const [{ userId, displayName }] = results;
-  await backend.call('blockUser', { id: userId }, { userId: viewer.id });
+  await backend.callFunction('blockUser', { id: userId }, { userId: viewer.id });
   await app.pressControl(new RegExp(`^${displayName}`));
   await app.captureState('person-unavailable', 'Profile unavailable');
   await app.pressControl('Go back');

@@ -1,3 +1,4 @@
+import { CONVERSATION_BATCH_SIZE } from '../../../functions/src/account/clearConversations.js';
 import { handleProfileSave } from '../../../functions/src/indexing/indexProfile.js';
 import { findDocumentsContaining } from '../../support/database.js';
 import { rejectRequest, runDuringNextCall } from '../../support/faults.js';
@@ -21,20 +22,25 @@ beforeEach(async () => {
   other = await createIndexedUser(server);
 });
 
-const deleteAccount = () => server.call('deleteAccount', user);
-const findTraces = () =>
+const deleteAccount = () => server.callFunction('deleteAccount', user);
+const findUserDocuments = () =>
   findDocumentsContaining(server, [user.id, user.email, user.displayName, MARKER]);
-const searchAsOther = () => server.call('search', other, { query: TYPOGRAPHY_QUERY });
-const uploadPhoto = () => server.call('uploadPhoto', user, { imageBase64: PNG_BASE64 });
+const searchAsOther = () => server.callFunction('search', other, { query: TYPOGRAPHY_QUERY });
+const uploadPhoto = () => server.callFunction('uploadPhoto', user, { imageBase64: PNG_BASE64 });
 const fileReport = (reporter, targetType, targetId, fields) =>
-  server.call('fileReport', reporter, { targetType, targetId, category: 'spam', ...fields });
+  server.callFunction('fileReport', reporter, {
+    targetType,
+    targetId,
+    category: 'spam',
+    ...fields,
+  });
 
 async function createDataInEveryFeature() {
-  await server.call('requestCode', null, { email: user.email });
+  await server.callFunction('requestCode', null, { email: user.email });
   await uploadPhoto();
-  await server.call('registerPushToken', user, { token: MARKER, platform: 'ios' });
-  await server.call('search', user, { query: TYPOGRAPHY_QUERY });
-  await server.call('search', user, { query: `a ${MARKER} tuner` });
+  await server.callFunction('registerPushToken', user, { token: MARKER, platform: 'ios' });
+  await server.callFunction('search', user, { query: TYPOGRAPHY_QUERY });
+  await server.callFunction('search', user, { query: `a ${MARKER} tuner` });
   await searchAsOther();
 
   await sendMessage(server, other, user, `Hello ${user.displayName}`);
@@ -52,19 +58,19 @@ async function createDataInEveryFeature() {
 
   const blocker = await createUser(server);
   await sendMessage(server, user, blocker, MARKER);
-  await server.call('blockUser', blocker, { userId: user.id });
-  await server.call('blockUser', user, { userId: blocker.id });
+  await server.callFunction('blockUser', blocker, { userId: user.id });
+  await server.callFunction('blockUser', user, { userId: blocker.id });
 }
 
 describe('for a user with data in every feature', () => {
   beforeEach(createDataInEveryFeature);
 
   test('leaves their id, address, name and text in no document', async () => {
-    expect((await findTraces()).length).toBeGreaterThan(25);
+    expect((await findUserDocuments()).length).toBeGreaterThan(25);
 
     await deleteAccount();
 
-    expect(await findTraces()).toEqual([]);
+    expect(await findUserDocuments()).toEqual([]);
   });
 
   test.each([
@@ -101,7 +107,25 @@ test('leaves the other person an empty, disabled conversation', async () => {
   });
 });
 
-test('passes a room on with its name', async () => {
+test('clears more conversations than one batch holds', async () => {
+  for (let index = 0; index <= CONVERSATION_BATCH_SIZE; index += 1) {
+    await sendMessage(server, await createUser(server), user, MARKER);
+  }
+
+  await deleteAccount();
+
+  expect(await findUserDocuments()).toEqual([]);
+});
+
+test('deletes a conversation once both participants are deleted', async () => {
+  await sendMessage(server, other, user);
+
+  await Promise.all([deleteAccount(), server.callFunction('deleteAccount', other)]);
+
+  expect(await server.readCollection('conversations')).toEqual([]);
+});
+
+test('transfers their room to the earliest member', async () => {
   const { roomId } = await createRoom(server, user, { name: 'Tuners', members: [other] });
 
   await deleteAccount();
@@ -126,7 +150,7 @@ describe('after a deletion that failed half-way', () => {
   test('a retry completes it', async () => {
     await deleteAccount();
 
-    expect(await findTraces()).toEqual([]);
+    expect(await findUserDocuments()).toEqual([]);
   });
 });
 
@@ -140,7 +164,7 @@ describe('nothing remains when the deletion overlaps', () => {
 
     await handleProfileSave(server, user.id);
 
-    expect(await findTraces()).toEqual([]);
+    expect(await findUserDocuments()).toEqual([]);
   });
 
   test('another person’s search', async () => {
@@ -148,24 +172,24 @@ describe('nothing remains when the deletion overlaps', () => {
 
     await searchAsOther();
 
-    expect(await findTraces()).toEqual([]);
+    expect(await findUserDocuments()).toEqual([]);
   });
 
   test('the user’s own search', async () => {
     runDuringNextCall(server.matcher, 'rankCandidates', deleteAccount);
 
     await expectRefusal(
-      server.call('search', user, { query: TYPOGRAPHY_QUERY }),
+      server.callFunction('search', user, { query: TYPOGRAPHY_QUERY }),
       'account_not_found',
     );
 
-    expect(await findTraces()).toEqual([]);
+    expect(await findUserDocuments()).toEqual([]);
   });
 
   test('an incoming first message', async () => {
     await Promise.allSettled([sendMessage(server, other, user, user.displayName), deleteAccount()]);
 
-    expect(await findTraces()).toEqual([]);
+    expect(await findUserDocuments()).toEqual([]);
   });
 
   test('a photo upload', async () => {

@@ -6,18 +6,21 @@ const server = setUpServer();
 test('creates an active user document at the first sign-in', async () => {
   const { uid } = await server.auth.createUser({ email: 'ana@example.com' });
 
-  expect(await server.call('ensureUser', { id: uid })).toEqual({ hasProfile: false });
+  expect(await server.callFunction('ensureUser', { id: uid })).toEqual({ hasProfile: false });
   expect(await server.readDocument(`users/${uid}`)).toMatchObject({ status: 'active' });
 });
 
 test('reports the profile of a returning user', async () => {
   const user = await createUser(server);
 
-  expect(await server.call('ensureUser', user)).toEqual({ hasProfile: true });
+  expect(await server.callFunction('ensureUser', user)).toEqual({ hasProfile: true });
 });
 
 test('creates nothing for the token of a deleted Auth account', async () => {
-  await expectRefusal(server.call('ensureUser', { id: 'deleted-user' }), 'account_not_found');
+  await expectRefusal(
+    server.callFunction('ensureUser', { id: 'deleted-user' }),
+    'account_not_found',
+  );
 
   expect(await server.readCollection('users')).toEqual([]);
 });
@@ -29,5 +32,5 @@ test.each([
 ])('refuses status %j with reason %s', async (status, reason) => {
   const user = await createUser(server, { status });
 
-  await expectRefusal(server.call('ensureUser', user), reason);
+  await expectRefusal(server.callFunction('ensureUser', user), reason);
 });

@@ -8,7 +8,7 @@ import { SMTP_SETTINGS } from '../../support/settings.js';
 import { createEmail } from '../../support/users.js';
 
 const server = setUpServer();
-const requestCode = (email) => server.call('requestCode', null, { email });
+const requestCode = (email) => server.callFunction('requestCode', null, { email });
 
 test('sends the code over SMTP in a plain-text part and an HTML part', async () => {
   server.mailer = createSmtpMailer(SMTP_SETTINGS);

@@ -6,11 +6,12 @@ const EMAIL = 'ana@example.com';
 const server = setUpServer();
 
 async function requestCode(email = EMAIL) {
-  await server.call('requestCode', null, { email });
+  await server.callFunction('requestCode', null, { email });
   return extractSignInCode(server.mailer.sentMessages.at(-1));
 }
 
-const verifyCode = (code, email = EMAIL) => server.call('verifyCode', null, { email, code });
+const verifyCode = (code, email = EMAIL) =>
+  server.callFunction('verifyCode', null, { email, code });
 const getWrongCode = (code) => (code === '000000' ? '000001' : '000000');
 const updateRecord = (fields) => getSignInCodeReference(server, EMAIL).update(fields);
 

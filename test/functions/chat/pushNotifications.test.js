@@ -10,7 +10,7 @@ let recipient;
 
 beforeEach(async () => {
   [sender, recipient] = await createUsers(server, 2);
-  await server.call('registerPushToken', recipient, DEVICE);
+  await server.callFunction('registerPushToken', recipient, DEVICE);
 });
 
 test('passes the sender adapter the conversation id and nothing of the message', async () => {
@@ -22,19 +22,27 @@ test('passes the sender adapter the conversation id and nothing of the message',
 test('notifies once for a repeated clientId', async () => {
   const message = { recipientId: recipient.id, clientId: 'fixed', body: 'Hi' };
 
-  await server.call('sendMessage', sender, message);
-  await server.call('sendMessage', sender, message);
+  await server.callFunction('sendMessage', sender, message);
+  await server.callFunction('sendMessage', sender, message);
 
   expect(server.pushSender.sentNotifications).toHaveLength(1);
 });
 
 test.each([
-  [0, 'its owner unregisters it', () => server.call('unregisterPushToken', recipient, DEVICE)],
-  [0, 'another account registers it', () => server.call('registerPushToken', sender, DEVICE)],
+  [
+    0,
+    'its owner unregisters it',
+    () => server.callFunction('unregisterPushToken', recipient, DEVICE),
+  ],
+  [
+    0,
+    'another account registers it',
+    () => server.callFunction('registerPushToken', sender, DEVICE),
+  ],
   [
     1,
     'another account tries to unregister it',
-    () => server.call('unregisterPushToken', sender, DEVICE),
+    () => server.callFunction('unregisterPushToken', sender, DEVICE),
   ],
 ])('sends %d notifications to a token after %s', async (expectedCount, _, changeToken) => {
   await changeToken();

@@ -1,4 +1,3 @@
-import { syncProfileCopies } from '../../../functions/src/profiles/profileCopies.js';
 import { fillRateLimit, readRequestCount } from '../../support/rateLimits.js';
 import { sendMessage } from '../../support/scenarios.js';
 import { expectRefusal, setUpServer } from '../../support/server.js';
@@ -15,7 +14,11 @@ beforeEach(async () => {
 const readMessages = ({ conversationId }) =>
   server.readCollection(`conversations/${conversationId}/messages`);
 const sendWithFixedId = (sender, recipient) =>
-  server.call('sendMessage', sender, { recipientId: recipient.id, clientId: 'fixed', body: 'Hi' });
+  server.callFunction('sendMessage', sender, {
+    recipientId: recipient.id,
+    clientId: 'fixed',
+    body: 'Hi',
+  });
 
 test('stores the normalized body', async () => {
   const reply = await sendMessage(server, ana, ben, ' Hi\r\nBen ');
@@ -30,12 +33,17 @@ test('creates one conversation when both people send their first message at once
   expect(await readMessages(reply)).toHaveLength(2);
 });
 
-test('stores and counts a repeated clientId once', async () => {
+test('stores a repeated clientId once', async () => {
   await sendWithFixedId(ana, ben);
 
-  const reply = await sendWithFixedId(ana, ben);
+  expect(await readMessages(await sendWithFixedId(ana, ben))).toHaveLength(1);
+});
 
-  expect(await readMessages(reply)).toHaveLength(1);
+test('counts a repeated clientId once against the hourly limit', async () => {
+  await sendWithFixedId(ana, ben);
+
+  await sendWithFixedId(ana, ben);
+
   expect(await readRequestCount(server, 'message', ana.id)).toBe(1);
 });
 
@@ -47,7 +55,7 @@ test('keeps the messages of two senders who use the same clientId', async () => 
 
 test('confirms the retry of a stored message after a block', async () => {
   const reply = await sendWithFixedId(ana, ben);
-  await server.call('blockUser', ben, { userId: ana.id });
+  await server.callFunction('blockUser', ben, { userId: ana.id });
 
   expect(await sendWithFixedId(ana, ben)).toEqual(reply);
 });
@@ -81,18 +89,4 @@ test('continues a conversation after Find me is turned off', async () => {
   await server.updateDocument(`profiles/${ben.id}`, { find_me: false });
 
   expect(await readMessages(await sendMessage(server, ana, ben))).toHaveLength(2);
-});
-
-test('syncProfileCopies carries a new name to conversations and blocks', async () => {
-  await sendMessage(server, ana, ben);
-  await server.call('blockUser', ben, { userId: ana.id });
-  await server.updateDocument(`profiles/${ana.id}`, { display_name: 'Ana Silva' });
-
-  await syncProfileCopies(server, ana.id);
-
-  const expectedCopy = { display_name: 'Ana Silva', photo_url: null };
-  expect(await server.readCollection('conversations')).toMatchObject([
-    { participants: { [ana.id]: expectedCopy } },
-  ]);
-  expect(await server.readCollection('blocks')).toMatchObject([{ blocked_profile: expectedCopy }]);
 });

@@ -11,23 +11,30 @@ const server = setUpServer();
 const readProfile = (user) => server.readDocument(`profiles/${user.id}`);
 const readSentences = () => server.readCollection('sentence_embeddings');
 
-test('stores the joined text and its keywords', async () => {
+test('stores the answers joined with the long text', async () => {
   const user = await createIndexedUser(server, {
     promptAnswers: ['Bees.', '', 'Café.'],
     longText: 'Mead.',
   });
 
-  expect(await readProfile(user)).toMatchObject({
-    index_state: 'indexed',
-    indexed_text: 'Bees.\nCafé.\nMead.',
-    keywords: { bees: true, cafe: true, mead: true },
-  });
+  expect(await readProfile(user)).toMatchObject({ indexed_text: 'Bees.\nCafé.\nMead.' });
 });
 
-test('leaves a profile with one answer pending, and sends nothing to the provider', async () => {
+test('stores the folded keywords', async () => {
+  const user = await createIndexedUser(server, { promptAnswers: ['Bees.', '', 'Café.'] });
+
+  expect((await readProfile(user)).keywords).toEqual({ bees: true, cafe: true });
+});
+
+test('leaves a profile with one answer pending', async () => {
   const user = await createIndexedUser(server, { promptAnswers: ['Bees.', '', ''] });
 
   expect(await readProfile(user)).toMatchObject({ index_state: 'pending' });
+});
+
+test('sends the provider nothing of a profile with one answer', async () => {
+  await createIndexedUser(server, { promptAnswers: ['Bees.', '', ''] });
+
   expect(server.matcher.embeddedTexts).toEqual([]);
 });
 
@@ -109,7 +116,9 @@ test('keeps the newer text when two saves finish in reverse order', async () => 
 test('includes a room that is joined while the text is being embedded', async () => {
   const { roomId, code } = await createRoom(server, await createUser(server));
   const user = await createUser(server);
-  runDuringNextCall(server.matcher, 'embedTexts', () => server.call('joinRoom', user, { code }));
+  runDuringNextCall(server.matcher, 'embedTexts', () =>
+    server.callFunction('joinRoom', user, { code }),
+  );
 
   await handleProfileSave(server, user.id);
 
@@ -117,13 +126,19 @@ test('includes a room that is joined while the text is being embedded', async ()
 });
 
 describe('reindexProfiles', () => {
-  test('indexes a failed profile and skips an indexed one', async () => {
-    await createIndexedUser(server);
-    const failedUser = await createUser(server);
-    await server.updateDocument(`profiles/${failedUser.id}`, { index_state: 'failed' });
+  test('indexes a failed profile', async () => {
+    const user = await createUser(server);
+    await server.updateDocument(`profiles/${user.id}`, { index_state: 'failed' });
 
-    expect(await reindexProfiles(server)).toEqual({ indexedCount: 1, failedCount: 0 });
-    expect(await readProfile(failedUser)).toMatchObject({ index_state: 'indexed' });
+    await reindexProfiles(server);
+
+    expect(await readProfile(user)).toMatchObject({ index_state: 'indexed' });
+  });
+
+  test('skips an indexed profile', async () => {
+    await createIndexedUser(server);
+
+    expect(await reindexProfiles(server)).toEqual({ indexedCount: 0, failedCount: 0 });
   });
 
   test('replaces every vector after a change of embedding model', async () => {

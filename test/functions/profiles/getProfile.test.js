@@ -3,9 +3,10 @@ import { expectRefusal, setUpServer } from '../../support/server.js';
 import { createUser, createUsers, FINDABLE_ANSWERS } from '../../support/users.js';
 
 const server = setUpServer();
-const getProfile = (viewer, person) => server.call('getProfile', viewer, { userId: person.id });
+const getProfile = (viewer, person) =>
+  server.callFunction('getProfile', viewer, { userId: person.id });
 
-test('returns only the public fields, also while indexing is pending', async () => {
+test('returns only the public fields', async () => {
   const [viewer, person] = await createUsers(server, 2);
 
   expect(await getProfile(viewer, person)).toEqual({
@@ -18,7 +19,17 @@ test('returns only the public fields, also while indexing is pending', async () 
   });
 });
 
-test('names the existing conversation', async () => {
+test.each(['pending', 'failed'])(
+  'returns a profile whose index_state is %s',
+  async (indexState) => {
+    const [viewer, person] = await createUsers(server, 2);
+    await server.updateDocument(`profiles/${person.id}`, { index_state: indexState });
+
+    expect(await getProfile(viewer, person)).toMatchObject({ displayName: person.displayName });
+  },
+);
+
+test('returns the id of the existing conversation', async () => {
   const [viewer, person] = await createUsers(server, 2);
   const { conversationId } = await sendMessage(server, person, viewer);
 
@@ -44,7 +55,7 @@ test.each([{ findMe: false }, { status: 'suspended' }, { promptAnswers: ['One an
 
 test('refuses both sides of a block', async () => {
   const [blocker, blocked] = await createUsers(server, 2);
-  await server.call('blockUser', blocker, { userId: blocked.id });
+  await server.callFunction('blockUser', blocker, { userId: blocked.id });
 
   await expectRefusal(getProfile(blocker, blocked), 'profile_unavailable');
   await expectRefusal(getProfile(blocked, blocker), 'profile_unavailable');

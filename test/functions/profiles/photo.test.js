@@ -22,7 +22,7 @@ beforeEach(async () => {
 });
 
 const uploadPhoto = (bytes) =>
-  server.call('uploadPhoto', user, { imageBase64: bytes.toString('base64') });
+  server.callFunction('uploadPhoto', user, { imageBase64: bytes.toString('base64') });
 
 /** The stored left half is black. Orientation 6 displays that half on top. */
 function createRotatedJpeg() {
@@ -91,7 +91,7 @@ test('deletes the previous photo', async () => {
 test('deletePhoto removes the file and the URL', async () => {
   await uploadPhoto(PNG);
 
-  await server.call('deletePhoto', user);
+  await server.callFunction('deletePhoto', user);
 
   expect(await server.readCollection('photos')).toEqual([]);
   expect(await server.readDocument(`profiles/${user.id}`)).toMatchObject({ photo_url: null });

@@ -14,8 +14,8 @@ beforeEach(async () => {
   room = await createRoom(server, creator);
 });
 
-const joinRoom = (user, code = room.code) => server.call('joinRoom', user, { code });
-const callOnRoom = (name, user) => server.call(name, user, { roomId: room.roomId });
+const joinRoom = (user, code = room.code) => server.callFunction('joinRoom', user, { code });
+const callOnRoom = (name, user) => server.callFunction(name, user, { roomId: room.roomId });
 const readRoom = () => server.readDocument(`rooms/${room.roomId}`);
 
 describe('createRoom', () => {
@@ -74,7 +74,7 @@ describe('joinRoom', () => {
     expect(await countOutcomes(guesses)).toEqual({ room_not_found: 10, rate_limited: 5 });
   });
 
-  test('does not count a correct code as a guess', async () => {
+  test('does not count a correct code against the wrong-code limit', async () => {
     await joinRoom(member);
 
     expect(await readRequestCount(server, 'wrongRoomCode', member.id)).toBe(0);
@@ -98,7 +98,7 @@ describe('leaveRoom', () => {
     expect(await readRoom()).toMatchObject({ member_count: 1 });
   });
 
-  test('passes the room from the creator to the earliest member', async () => {
+  test('transfers the room from the creator to the earliest member', async () => {
     await joinRoom(member);
     await joinRoom(await createUser(server));
 
@@ -115,7 +115,7 @@ describe('leaveRoom', () => {
 });
 
 describe.each(['archiveRoom', 'rotateRoomCode'])('%s', (name) => {
-  test('ends the current code', async () => {
+  test('invalidates the current code', async () => {
     await callOnRoom(name, creator);
 
     await expectRefusal(joinRoom(member), 'room_not_found');

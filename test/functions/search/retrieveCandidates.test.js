@@ -37,7 +37,7 @@ describe.each([
     'a keyword',
     () => createIndexedUser(server, { promptAnswers: [`Lisbon ${FILLER}`, 'Bees.', ''] }),
   ],
-])('a person whom only %s proposes', (_, createPerson) => {
+])('a person who is retrieved only by %s', (_, createPerson) => {
   let person;
 
   beforeEach(async () => {
@@ -68,10 +68,13 @@ describe.each([
       'removing the text',
       () => saveProfile(server, person, { prompt_answers: ['Bees.', 'Mead.', ''] }),
     ],
-    ['being blocked', () => server.call('blockUser', searcher, { userId: person.id })],
-    ['blocking the searcher', () => server.call('blockUser', person, { userId: searcher.id })],
-    ['deletion', () => server.call('deleteAccount', person)],
-  ])('is not a candidate after %s', async (name, applyChange) => {
+    ['being blocked', () => server.callFunction('blockUser', searcher, { userId: person.id })],
+    [
+      'blocking the searcher',
+      () => server.callFunction('blockUser', person, { userId: searcher.id }),
+    ],
+    ['deletion', () => server.callFunction('deleteAccount', person)],
+  ])('is not a candidate after %s', async (changeName, applyChange) => {
     await applyChange();
 
     expect(await retrieveIds()).toEqual([]);
@@ -85,7 +88,7 @@ describe.each([
 
   test('is not a candidate in a room that they left', async () => {
     const { roomId } = await createRoom(server, searcher, { members: [person] });
-    await server.call('leaveRoom', person, { roomId });
+    await server.callFunction('leaveRoom', person, { roomId });
 
     expect(await retrieveIds({ roomId })).toEqual([]);
   });
@@ -121,7 +124,7 @@ describe('with 55 closer profiles', () => {
     expect(userIds).not.toContain(person.id);
   });
 
-  test('gives one of the 50 slots to the only profile with a rare word', async () => {
+  test('includes the only profile with a rare word in the 50', async () => {
     const userIds = await retrieveIds({ query: `${TYPOGRAPHY_QUERY} with a theremin` });
 
     expect(userIds).toHaveLength(50);
@@ -141,10 +144,10 @@ describe('with 55 closer profiles', () => {
       'blocked',
       () =>
         Promise.all(
-          closerUsers.map(({ id }) => server.call('blockUser', searcher, { userId: id })),
+          closerUsers.map(({ id }) => server.callFunction('blockUser', searcher, { userId: id })),
         ),
     ],
-  ])('gives no slot to %s people', async (_, excludeCloserUsers) => {
+  ])('does not count %s people towards the 50', async (_, excludeCloserUsers) => {
     await excludeCloserUsers();
 
     expect(await retrieveIds()).toEqual([person.id]);

@@ -1,5 +1,5 @@
 import { FALLBACK_REASON } from '../../../functions/common/search.js';
-import { rejectRequest } from '../../support/faults.js';
+import { hangRequest, rejectRequest } from '../../support/faults.js';
 import { readRequestCount } from '../../support/rateLimits.js';
 import { createRoom } from '../../support/scenarios.js';
 import {
@@ -21,12 +21,12 @@ beforeEach(async () => {
 });
 
 const runSearch = (fields) =>
-  server.call('search', searcher, { query: TYPOGRAPHY_QUERY, ...fields });
+  server.callFunction('search', searcher, { query: TYPOGRAPHY_QUERY, ...fields });
 const reopenSearch = ({ searchId }, user = searcher) =>
-  server.call('getSearchResults', user, { searchId });
+  server.callFunction('getSearchResults', user, { searchId });
 const countSearches = () => readRequestCount(server, 'search', searcher.id);
 
-test('returns a match with its reason and the profile’s own spelling of each quote', async () => {
+test('returns a match in the documented reply format', async () => {
   expect(await runSearch()).toEqual({
     searchId: expect.any(String),
     isFallback: false,
@@ -66,6 +66,12 @@ test('refuses a room search by a non-member', async () => {
   const { roomId } = await createRoom(server, person);
 
   await expectRefusal(runSearch({ roomId }), 'not_room_member');
+});
+
+test('returns keyword matches when embedding hangs', async () => {
+  server.matcher.embedTexts = hangRequest;
+
+  expect(getUserIds(await runSearch())).toEqual([person.id]);
 });
 
 describe('when embedding and re-ranking both fail', () => {
@@ -123,7 +129,7 @@ describe('getSearchResults', () => {
   test('refuses a room search after the searcher left the room', async () => {
     const { roomId } = await createRoom(server, person, { members: [searcher] });
     const reply = await runSearch({ roomId });
-    await server.call('leaveRoom', searcher, { roomId });
+    await server.callFunction('leaveRoom', searcher, { roomId });
 
     await expectRefusal(reopenSearch(reply), 'not_room_member');
   });
@@ -133,7 +139,7 @@ describe('deleteSearch', () => {
   test('removes the search and its results', async () => {
     const { searchId } = await runSearch();
 
-    await server.call('deleteSearch', searcher, { searchId });
+    await server.callFunction('deleteSearch', searcher, { searchId });
 
     expect(await server.firestore.collection('searches').listDocuments()).toEqual([]);
   });
@@ -141,6 +147,9 @@ describe('deleteSearch', () => {
   test('refuses another user', async () => {
     const { searchId } = await runSearch();
 
-    await expectRefusal(server.call('deleteSearch', person, { searchId }), 'search_not_found');
+    await expectRefusal(
+      server.callFunction('deleteSearch', person, { searchId }),
+      'search_not_found',
+    );
   });
 });

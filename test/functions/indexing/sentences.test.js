@@ -1,4 +1,3 @@
-import { extractKeywords } from '../../../functions/src/indexing/keywords.js';
 import { splitSentences } from '../../../functions/src/indexing/sentences.js';
 
 test.each([
@@ -15,15 +14,4 @@ test('splitSentences joins adjacent sentences past maxCount', () => {
     'One! Two!',
     'Three! Four! Five!',
   ]);
-});
-
-test.each([
-  ['Someone in São Paulo', ['sao', 'paulo']],
-  ['Tromsø, Łódź, Straße, İzmir', ['tromso', 'lodz', 'strasse', 'izmir']],
-  ['C++, C# and C', ['c++', 'c#', 'c']],
-  ['Lisbon’s type\u00ADfaces', ['lisbon', 'typefaces']],
-  ['ＲＵＳＴ/Go', ['rust', 'go']],
-  ['京都でC++', ['京都', 'で', 'c++']],
-])('extractKeywords(%j)', (text, expectedKeywords) => {
-  expect(extractKeywords(text)).toEqual(expectedKeywords);
 });
