@@ -8,7 +8,7 @@ import { createAdapters } from './src/adapters/createAdapters.js';
 import { readServerConfig, REQUIRED_PARAM_NAMES, SECRET_NAMES } from './src/config.js';
 import { createFunctions } from './src/createFunctions.js';
 
-// `firebase deploy` stops at, and names, any declared param or secret that has no value.
+// `firebase deploy` asks for a declared param or secret that is unset. It accepts an empty param.
 const params = Object.fromEntries(REQUIRED_PARAM_NAMES.map((name) => [name, defineString(name)]));
 setGlobalOptions({
   region: params.DEPLOY_REGION,
